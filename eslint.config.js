@@ -1,0 +1,18 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+module.exports = [
+  { ignores: ['build/', 'server/', 'test-results/', 'src/types/schema.d.ts'] },
+  ...reactNativeConfig,
+  {
+    files: ['src/**', 'index.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'date-fns', message: 'Import one function, as in date-fns/addDays.' }],
+          patterns: [{ group: ['**/dev/**'], message: 'Production code never imports dev/.' }],
+        },
+      ],
+    },
+  },
+];
