@@ -1,0 +1,33 @@
+"""Deployment settings, read from environment variables."""
+
+from pathlib import Path
+from zoneinfo import ZoneInfo
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    """Settings of every process. Secrets and addresses have no default."""
+
+    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+
+    database_url: SecretStr
+    public_url: str
+    media_directory: Path
+    secret_key: SecretStr = Field(min_length=32)
+    courier_webhook_secret: SecretStr = Field(min_length=32)
+    support_email: str
+
+    currency: str = Field(pattern=r"^[A-Z]{3}$")
+    shipping_minor: int = Field(ge=0)
+    phone_region: str = Field(pattern=r"^[A-Z]{2}$")
+    time_zone: ZoneInfo
+
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    provider_timeout_seconds: float = Field(default=10, gt=0, le=10)
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")

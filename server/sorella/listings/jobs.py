@@ -1,0 +1,3 @@
+from sorella.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,84 @@
+"""Decodes an upload and re-encodes it as upright sRGB JPEGs without metadata."""
+
+import threading
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageCms, ImageOps
+
+from sorella.core import limits
+from sorella.core.errors import InvalidFieldsError
+
+FULL_SIZE = (1600, 1600)
+THUMBNAIL_SIZE = (480, 576)
+SRGB_PROFILE = ImageCms.createProfile("sRGB")
+TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 25 megapixels. Choose a smaller one."
+
+# Decoding the largest photo takes about 200 MB, so a process decodes one at a time.
+decode_lock = threading.Lock()
+
+
+@dataclass(frozen=True)
+class EncodedPhoto:
+    full: bytes
+    thumbnail: bytes
+
+
+def describe_unreadable_content(content: bytes) -> str:
+    if content[4:8] == b"ftyp":
+        return "HEIC photos aren’t accepted. Use a JPEG or PNG."
+    if content[8:12] == b"WEBP":
+        return "WebP photos aren’t accepted. Use a JPEG or PNG."
+    return "We couldn’t read this photo. Use a JPEG or PNG."
+
+
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    icc_profile = image.info.get("icc_profile")
+    if image.has_transparency_data:
+        foreground = image.convert("RGBA")
+        image = Image.new("RGB", image.size, "white")
+        image.paste(foreground, mask=foreground)
+    if icc_profile and image.mode in ("RGB", "CMYK"):
+        try:
+            converted = ImageCms.profileToProfile(
+                image, BytesIO(icc_profile), SRGB_PROFILE, outputMode="RGB"
+            )
+        except ImageCms.PyCMSError:
+            # Viewers ignore a damaged or mismatched profile, so the photo is still valid.
+            converted = None
+        image = converted or image
+    return image.convert("RGB")
+
+
+def decode_photo(content: bytes) -> Image.Image:
+    image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
+    if image.width * image.height > limits.MAX_PHOTO_PIXELS:
+        raise InvalidFieldsError({"file": TOO_MANY_PIXELS_MESSAGE})
+    if image.mode == "I;16":
+        image = image.point(lambda value: value / 257).convert("L")
+    elif image.mode in ("P", "1"):
+        # Pillow resamples these modes by nearest neighbor.
+        image = image.convert("RGBA")
+    image.thumbnail(FULL_SIZE)
+    return convert_to_srgb(ImageOps.exif_transpose(image))
+
+
+def encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    output = BytesIO()
+    image.info.clear()
+    image.save(output, "JPEG", quality=quality, optimize=True, progressive=True)
+    return output.getvalue()
+
+
+def encode_photo(content: bytes) -> EncodedPhoto:
+    try:
+        with decode_lock:
+            image = decode_photo(content)
+    except Image.DecompressionBombError as error:
+        raise InvalidFieldsError({"file": TOO_MANY_PIXELS_MESSAGE}) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidFieldsError({"file": describe_unreadable_content(content)}) from error
+    return EncodedPhoto(
+        full=encode_jpeg(image, quality=82),
+        thumbnail=encode_jpeg(ImageOps.fit(image, THUMBNAIL_SIZE), quality=66),
+    )

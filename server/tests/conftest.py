@@ -1,0 +1,119 @@
+import shutil
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import event
+
+from dev import routes as dev_routes
+from dev.database import create_database, delete_all_rows, drop_database
+from dev.fakes.services import create_fake_services
+from dev.settings import create_dev_settings, get_database_url
+from sorella.app import create_app
+from sorella.core.database import Base, create_database_engine
+from sorella.scheduler import run_all_jobs
+from tests.support.client import ApiClient
+from tests.support.factories import create_staff, create_user
+
+PROVIDER_TIMEOUT_SECONDS = 1
+
+
+@pytest.fixture(scope="session")
+def database_url(worker_id):
+    url = get_database_url(f"_test_{worker_id}")
+    drop_database(url)
+    create_database(url)
+    engine = create_database_engine(url)
+    Base.metadata.create_all(engine)
+    engine.dispose()
+    return url
+
+
+@pytest.fixture(scope="session")
+def state_directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("state")
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, state_directory):
+    return create_dev_settings(
+        database_url,
+        public_url="http://localhost",
+        media_directory=state_directory / "media",
+        provider_timeout_seconds=PROVIDER_TIMEOUT_SECONDS,
+    )
+
+
+@pytest.fixture(scope="session")
+def services(settings, state_directory):
+    return create_fake_services(state_directory, settings.public_url)
+
+
+@pytest.fixture(scope="session")
+def app(settings, services):
+    app = create_app(settings, services)
+    app.register_blueprint(dev_routes.blueprint)
+    return app
+
+
+@pytest.fixture(scope="session")
+def runtime(app):
+    return app.extensions["sorella"]
+
+
+@pytest.fixture
+def context(runtime):
+    """A context on an empty database, with the fakes in their initial state."""
+    context = runtime.create_context()
+    delete_all_rows(context.session)
+    context.services.state.clear()
+    shutil.rmtree(context.settings.media_directory, ignore_errors=True)
+    yield context
+    context.session.close()
+
+
+@pytest.fixture
+def connect(app, context):
+    """Return a function that gives an API client for a user, or an anonymous one for None."""
+    return lambda user=None: ApiClient(app, context, user)
+
+
+@pytest.fixture
+def advance_clock(runtime, context):
+    """Return a function that takes `timedelta` arguments, advances the clock and runs due jobs."""
+
+    def advance_and_run_jobs(**duration):
+        context.session.commit()
+        runtime.services.clock.advance(timedelta(**duration))
+        run_all_jobs(runtime)
+        context.session.expire_all()
+
+    return advance_and_run_jobs
+
+
+@pytest.fixture
+def statements(runtime):
+    """The SQL statements executed so far. Clear the list before the request under test."""
+    recorded_statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        recorded_statements.append(statement)
+
+    engine = runtime.session_factory.kw["bind"]
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield recorded_statements
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def buyer(context):
+    return create_user(context, display_name="Amira Khan")
+
+
+@pytest.fixture
+def seller(context):
+    return create_user(context, display_name="Noor Haddad")
+
+
+@pytest.fixture
+def staff(context):
+    return create_staff(context, display_name="Maya Lindqvist")
