@@ -1,0 +1,24 @@
+import './preview.css';
+
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+
+import { App } from '../../src/App';
+import { blockRequestsWhileOffline } from './fakes/connectivity';
+import { createFakeDeviceServices } from './fakes/services';
+import { options } from './options';
+import { PhoneFrame } from './PhoneFrame';
+
+// The bottom sheet calls this method, which react-native-web knows by its older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+blockRequestsWhileOffline();
+const services = await createFakeDeviceServices();
+
+createRoot(document.getElementById('root')!).render(
+  <PhoneFrame>
+    <App services={services} {...options} />
+  </PhoneFrame>,
+);

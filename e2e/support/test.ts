@@ -1,0 +1,66 @@
+import { test as base, expect } from '@playwright/test';
+
+import { createApi } from './api';
+import { startServer } from './server';
+
+// Chromium logs every refused or failed request, which journeys provoke on purpose.
+const NETWORK_LOG = /^Failed to load resource/;
+
+export const test = base.extend({
+  server: [
+    async ({}, provide, workerInfo) => {
+      const server = await startServer(workerInfo.parallelIndex);
+      await provide(server);
+      server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+
+  /** The API of an empty marketplace. */
+  api: async ({ server }, provide) => {
+    const api = createApi(server.apiUrl);
+    await api.post('/dev/reset');
+    await provide(api);
+  },
+
+  /**
+   * Opens the app on a new phone, signed in as `account` (null for signed out), and returns its
+   * page. A console error on any phone fails the test.
+   */
+  openApp: async ({ browser, server, baseURL }, provide) => {
+    const contexts = [];
+    const errors = [];
+    await provide(
+      async (account, { screen, params, device = {}, fontScale = 1, ...contextOptions } = {}) => {
+        const storedValues = {
+          'preview:device': JSON.stringify({ state: device, version: 0 }),
+          ...(account && { 'preview:token': account.token, 'session:user-id': account.user.id }),
+        };
+        const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
+        const context = await browser.newContext({
+          storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+          ...contextOptions,
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', error => errors.push(error.stack));
+        page.on('console', message => {
+          if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
+            errors.push(message.text());
+          }
+        });
+        const query = new URLSearchParams({
+          apiUrl: server.apiUrl,
+          fontScale,
+          ...(screen && { screen, params: JSON.stringify(params ?? {}) }),
+        });
+        await page.goto(`/?${query}`);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatCount } from './text';
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
+const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const dateFormat = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Returns the local calendar date of `date` as `YYYY-MM-DD`, without passing through UTC. */
+export function toCalendarDate(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns local midnight of a `YYYY-MM-DD` date. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return parseISO(calendarDate);
+}
+
+/** Formats a calendar date or a time as in "14 Mar 1995". */
+export function formatDate(isoDate: string): string {
+  return dateFormat.format(parseISO(isoDate));
+}
+
+export function formatTime(isoTime: string): string {
+  return timeFormat.format(parseISO(isoTime));
+}
+
+/** Formats as "Today", "Tomorrow", "Tue" within a week, and otherwise as a date. */
+export function formatDay(isoDate: string, now = new Date()): string {
+  const date = parseISO(isoDate);
+  const dayOffset = differenceInCalendarDays(date, now);
+  if (Math.abs(dayOffset) < 7) {
+    return RELATIVE_DAY_NAMES[dayOffset] ?? weekdayFormat.format(date);
+  }
+  return (date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat).format(date);
+}
+
+/** Formats as in "Tue, 19:42". */
+export function formatDayAndTime(isoTime: string, now = new Date()): string {
+  return `${formatDay(isoTime, now)}, ${formatTime(isoTime)}`;
+}
+
+function formatMinutes(minuteCount: number): string {
+  if (minuteCount < 60) {
+    return `${Math.max(minuteCount, 1)} min`;
+  }
+  const hourCount = Math.floor(minuteCount / 60);
+  return hourCount < 48 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), 'day');
+}
+
+/** Formats the time since `isoTime` as in "17 h". */
+export function formatAge(isoTime: string, now = new Date()): string {
+  return formatMinutes(differenceInMinutes(now, parseISO(isoTime)));
+}
+
+/** Formats the time until `isoTime` as in "21 h left". */
+export function formatTimeLeft(isoTime: string, now = new Date()): string {
+  return `${formatMinutes(differenceInMinutes(parseISO(isoTime), now))} left`;
+}

@@ -1,0 +1,18 @@
+export const CATEGORY_LABELS = {
+  fashion: 'Fashion',
+  clothes: 'Clothes',
+  accessories: 'Accessories',
+  beauty: 'Beauty',
+  lifestyle: 'Lifestyle',
+  handmade: 'Handmade',
+  kids: 'Kids',
+  books: 'Books',
+  food: 'Food & desserts',
+};
+
+export const CONDITION_LABELS = { new: 'New', preloved: 'Pre-loved' };
+
+export type Category = keyof typeof CATEGORY_LABELS;
+export type Condition = keyof typeof CONDITION_LABELS;
+
+export const CATEGORIES = Object.keys(CATEGORY_LABELS) as Category[];

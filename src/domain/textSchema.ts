@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+
+import { countCharacters, normalizeLine, normalizeText } from './text';
+
+interface TextRules {
+  minLength?: number;
+  maxLength: number;
+  /** Shown when the field is empty and `minLength` is above 0. */
+  requiredMessage?: string;
+  isMultiline?: boolean;
+}
+
+/** A text field that is normalized and measured as on the server. */
+export function createTextSchema({
+  minLength = 1,
+  maxLength,
+  requiredMessage = 'This is required.',
+  isMultiline = false,
+}: TextRules) {
+  return z.string().check(
+    z.overwrite(isMultiline ? normalizeText : normalizeLine),
+    z.refine(text => minLength === 0 || text !== '', requiredMessage),
+    z.refine(text => countCharacters(text) >= minLength, `Use at least ${minLength} characters.`),
+    z.refine(text => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`),
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getErrorCode, getErrorMessage } from '../../data/api/ApiError';
+import { useIsOnline } from '../../data/api/connection';
+import { spacing } from '../theme';
+import { Button } from './Button';
+import { Column } from './Stack';
+import { StatusHero, type StatusHeroProps } from './StatusHero';
+
+interface Props extends StatusHeroProps {
+  /** Drawn in place of `icon`. */
+  illustration?: ReactNode;
+  action?: { label: string; onPress(): void; isBusy?: boolean };
+}
+
+export function EmptyState({ illustration, action, ...heroProps }: Props) {
+  return (
+    <Column gap="md" align="center" justify="center" style={styles.state}>
+      {illustration}
+      <StatusHero {...heroProps} />
+      {action && <Button {...action} style={styles.button} />}
+    </Column>
+  );
+}
+
+/** What a screen shows when it has no data, because of an error or because it is offline. */
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  if (!useIsOnline()) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        tone="neutral"
+        title="You’re offline"
+        message="This will load as soon as you’re connected again."
+      />
+    );
+  }
+  if (getErrorCode(error) === 'not_found') {
+    return (
+      <EmptyState
+        icon="search-x"
+        tone="neutral"
+        title="No longer available"
+        message={getErrorMessage(error)}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-alert"
+      tone="danger"
+      title="We couldn’t load this"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: 48 },
+  button: { paddingHorizontal: spacing.xxl },
+});

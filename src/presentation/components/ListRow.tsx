@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  icon?: IconName;
+  description?: string;
+  value?: string;
+  trailing?: ReactNode;
+  onPress?(): void;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A menu or settings row. */
+export function ListRow({
+  label,
+  icon,
+  description,
+  value,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  isDestructive,
+  isDisabled,
+}: Props) {
+  const { isLargeText } = useTheme();
+  const valueText = value ? (
+    <Text
+      color="textMuted"
+      numberOfLines={isLargeText ? 2 : 1}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  ) : null;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      <Column flex={1}>
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+        {isLargeText && valueText}
+      </Column>
+      {!isLargeText && valueText}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  value: { maxWidth: '50%' },
+  disabled: { opacity: 0.45 },
+});

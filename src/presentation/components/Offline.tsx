@@ -1,0 +1,30 @@
+import { useIsOnline } from '../../data/api/connection';
+import { createStylesHook } from '../theme';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  return useIsOnline() ? null : (
+    <Row role="status" aria-live="polite" gap="sm" justify="center" style={styles.banner}>
+      <Icon name="wifi-off" size={16} color="background" />
+      <Text variant="label" color="background">
+        Offline
+      </Text>
+    </Row>
+  );
+}
+
+/** Says why an action is disabled while offline. */
+export function OfflineHint() {
+  return useIsOnline() ? null : (
+    <Text variant="small" color="textMuted" align="center">
+      Needs a connection.
+    </Text>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: { paddingVertical: 7, backgroundColor: colors.text },
+}));

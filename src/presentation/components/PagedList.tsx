@@ -1,0 +1,104 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { listPageItems, type PagedQuery } from '../../data/queries/pagination';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { spacing, useTheme } from '../theme';
+import { Button } from './Button';
+import { LoadFailure } from './EmptyState';
+import { RowsSkeleton } from './Skeleton';
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+}
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+/** An endless list with pull to refresh and its loading, empty, error and offline states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  emptyState,
+  skeleton = <RowsSkeleton />,
+  contentContainerStyle,
+  ...listProps
+}: Props<Item>) {
+  const { colors } = useTheme();
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const items = useMemo(() => listPageItems(data), [data]);
+  const canFetchNextPage = hasNextPage && !isFetching && !isError;
+  const isLastPageEmpty = data?.pages.at(-1)?.items.length === 0;
+  useRefetchOnFocus(query);
+
+  // A page can be empty and still have a cursor, when the server stopped at its scan limit.
+  useEffect(() => {
+    if (isLastPageEmpty && canFetchNextPage) {
+      fetchNextPage();
+    }
+  }, [data, isLastPageEmpty, canFetchNextPage, fetchNextPage]);
+
+  function renderPlaceholder() {
+    if (data && !hasNextPage) {
+      return emptyState;
+    }
+    return isError || query.isPaused ? (
+      <LoadFailure error={query.error} onRetry={query.refetch} />
+    ) : (
+      skeleton
+    );
+  }
+
+  function renderFooter() {
+    if (items.length > 0 && query.isFetchingNextPage) {
+      return (
+        <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.footer} />
+      );
+    }
+    if (items.length > 0 && hasNextPage && isError) {
+      return (
+        <Button
+          label="Couldn’t load more. Retry"
+          variant="text"
+          onPress={fetchNextPage}
+          style={styles.footer}
+        />
+      );
+    }
+    return null;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      ItemSeparatorComponent={RowGap}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1.5}
+      // New items arrive at the top, where the member should see them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={useRefreshControl(query.refetch)}
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        { paddingBottom: useBottomClearance() },
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  rowGap: { height: 10 },
+  footer: { marginVertical: spacing.lg },
+});

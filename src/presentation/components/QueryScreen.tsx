@@ -1,0 +1,42 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getErrorCode } from '../../data/api/ApiError';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { LoadFailure } from './EmptyState';
+import { Header } from './Header';
+import { type FrameProps, Screen } from './Screen';
+import { DetailSkeleton } from './Skeleton';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  /** The header's title until the data arrives. */
+  title: string;
+  background?: FrameProps['background'];
+  skeleton?: ReactNode;
+  /** Renders the whole loaded screen, normally a `Screen`. */
+  children(data: Data): ReactNode;
+}
+
+/** Shows the loading, error and offline states of a screen that depends on one query. */
+export function QueryScreen<Data>({
+  query,
+  title,
+  background = 'grouped',
+  skeleton = <DetailSkeleton />,
+  children,
+}: Props<Data>) {
+  useRefetchOnFocus(query);
+  if (query.data !== undefined && getErrorCode(query.error) !== 'not_found') {
+    return children(query.data);
+  }
+  return (
+    <Screen header={<Header title={title} />} background={background}>
+      {query.isError || query.isPaused ? (
+        <LoadFailure error={query.error} onRetry={query.refetch} />
+      ) : (
+        skeleton
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { createStylesHook, shadows, spacing, useTheme } from '../theme';
+import { InvalidFieldsContext } from './Field';
+import { OfflineBanner } from './Offline';
+
+export interface FrameProps extends PropsWithChildren {
+  header?: ReactNode;
+  /** `grouped` is the tinted ground under cards. */
+  background?: 'plain' | 'grouped';
+}
+
+/** The status bar inset, offline banner and header. Use it around a list, which scrolls itself. */
+export function ScreenFrame({ header, background = 'plain', children }: FrameProps) {
+  const { colors } = useTheme();
+  const backgroundColor = background === 'plain' ? colors.background : colors.groupedBackground;
+  return (
+    <View style={[useStyles().frame, { backgroundColor, paddingTop: useSafeAreaInsets().top }]}>
+      <OfflineBanner />
+      {header}
+      {children}
+    </View>
+  );
+}
+
+/** A screen's actions, pinned above the keyboard and the home indicator. */
+export function ScreenFooter({
+  onLayout,
+  children,
+}: PropsWithChildren<{ onLayout?(event: LayoutChangeEvent): void }>) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+      <View onLayout={onLayout} style={[useStyles().footer, { paddingBottom }]}>
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+interface Props extends FrameProps {
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?(): Promise<unknown>;
+  /** A form's `formState.submitCount`. Each change scrolls to the first field with an error. */
+  submitCount?: number;
+}
+
+function measureTop(view: View, container: View): Promise<number> {
+  return new Promise(resolve => view.measureLayout(container, (_left, top) => resolve(top)));
+}
+
+/** A scrolling screen that keeps the focused field clear of the keyboard and the footer. */
+export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameProps }: Props) {
+  const styles = useStyles();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [invalidFields] = useState(() => new Set<View>());
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomClearance = useBottomClearance();
+
+  useEffect(() => {
+    if (submitCount === 0) {
+      return;
+    }
+    // Fields show their errors in their own renders, which can follow this one.
+    const frame = requestAnimationFrame(async () => {
+      const tops = await Promise.all(
+        [...invalidFields].map(field => measureTop(field, contentRef.current!)),
+      );
+      if (tops.length > 0) {
+        scrollRef.current?.scrollTo({ y: Math.min(...tops) - spacing.md });
+      }
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [submitCount, invalidFields]);
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={(footer ? footerHeight : 0) + spacing.lg}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[
+            styles.content,
+            frameProps.background === 'grouped' && styles.groupedContent,
+            { paddingBottom: footer ? spacing.lg : bottomClearance },
+          ]}
+        >
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  groupedContent: { gap: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
+    boxShadow: shadows.footer,
+  },
+}));

@@ -1,0 +1,169 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import {
+  createContext,
+  type PropsWithChildren,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, radii, spacing } from '../theme';
+import { Text } from './Text';
+
+const CLOSE_DURATION_MS = 200;
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  /** Keeps `title` for screen readers only, where the content draws its own heading. */
+  isTitleHidden?: boolean;
+  /** Blocks the backdrop, dragging and Android Back while an action is in progress. */
+  isLocked?: boolean;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android' && isOpen) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (!isLocked) {
+          onClose();
+        }
+        return true;
+      });
+      return () => subscription.remove();
+    }
+  }, [isOpen, isLocked, onClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        style={[props.style, styles.backdrop]}
+        opacity={1}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isLocked ? 'none' : 'close'}
+        accessibilityLabel="Dismiss"
+      />
+    ),
+    [isLocked, styles],
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={isLocked ? undefined : onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + spacing.sm}
+        enablePanDownToClose={!isLocked}
+        keyboardBlurBehavior="restore"
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={isOpen ? onClose : undefined}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+            {!isTitleHidden && (
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+            )}
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/**
+ * A modal bottom sheet, sized to its content and drawn above the navigator. Its children render
+ * in a portal, so keep the state of a text input in a component inside the sheet.
+ */
+export function Sheet(props: SheetProps) {
+  const { isOpen } = props;
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [isMounted, setIsMounted] = useState(isOpen);
+  const [openCount, setOpenCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setIsMounted(true);
+      setOpenCount(openCount + 1);
+    }
+  }
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    } else if (isMounted) {
+      const timer = setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isOpen, isMounted]);
+
+  return isMounted ? (
+    <Portal>
+      <MountedSheet key={openCount} {...props} />
+    </Portal>
+  ) : null;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  backdrop: { backgroundColor: colors.scrim },
+  closing: { pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+
+import { createStylesHook, radii, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface TimelineStep {
+  label: string;
+  time?: string;
+  /** `stopped` is an ending off the usual path, such as a cancellation. */
+  status: 'done' | 'current' | 'upcoming' | 'stopped';
+}
+
+export function Timeline({ steps }: { steps: TimelineStep[] }) {
+  const styles = useStyles();
+  return (
+    <View role="list">
+      {steps.map(({ label, time, status }, index) => {
+        const isLast = index === steps.length - 1;
+        return (
+          <Row key={index} role="listitem" accessible gap="md" align="stretch">
+            <Column align="center">
+              <View
+                style={[
+                  styles.marker,
+                  status === 'upcoming' && styles.upcoming,
+                  status === 'stopped' && styles.stopped,
+                ]}
+              >
+                {status === 'done' && <Icon name="check" size={14} color="onPrimary" />}
+                {status === 'stopped' && <Icon name="x" size={14} color="onPrimary" />}
+                {status === 'current' && <View style={styles.dot} />}
+              </View>
+              {!isLast && <View style={styles.connector} />}
+            </Column>
+            <Row
+              flex={1}
+              justify="space-between"
+              isWrapping
+              style={[styles.text, !isLast && styles.spaced]}
+            >
+              <Text
+                variant={status === 'upcoming' ? 'body' : 'bodyStrong'}
+                color={status === 'upcoming' ? 'textMuted' : 'text'}
+              >
+                {label}
+              </Text>
+              {time ? (
+                <Text variant="small" color="textMuted">
+                  {time}
+                </Text>
+              ) : null}
+            </Row>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  marker: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  upcoming: { borderWidth: 2, borderColor: colors.border, backgroundColor: colors.card },
+  stopped: { backgroundColor: colors.textMuted },
+  dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
+  connector: { flex: 1, width: 2, backgroundColor: colors.border },
+  text: { columnGap: spacing.sm },
+  spaced: { paddingBottom: 14 },
+}));

@@ -1,0 +1,47 @@
+import type { PhotoSource } from '../../../services/DeviceServices';
+import { useServices } from '../../../services/ServicesContext';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { StatusHero } from '../StatusHero';
+
+interface Props {
+  isOpen: boolean;
+  onClose(): void;
+  deniedSource: PhotoSource;
+  subject: string;
+  onChooseGallery(): void;
+}
+
+export function PermissionSheet({
+  isOpen,
+  onClose,
+  deniedSource,
+  subject,
+  onChooseGallery,
+}: Props) {
+  const { photoPicker } = useServices();
+  const isCamera = deniedSource === 'camera';
+  const title = isCamera ? 'Camera access is off' : 'Photo access is off';
+  const message = isCamera
+    ? `Sorella uses your camera to take photos of ${subject}. Turn it on in Settings, or use a photo you already have.`
+    : `Sorella only sees the photos you choose of ${subject}. Turn on photo access in Settings.`;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
+      <StatusHero
+        icon={isCamera ? 'camera-off' : 'image-off'}
+        iconSize={68}
+        title={title}
+        message={message}
+      />
+      {isCamera && <Button label="Choose from gallery" onPress={onChooseGallery} />}
+      <Button
+        label="Open Settings"
+        variant={isCamera ? 'secondary' : 'primary'}
+        onPress={() => {
+          onClose();
+          photoPicker.openSettings();
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useVerificationGate } from '../hooks/useVerificationGate';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { InboxScreen } from '../screens/messages/InboxScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { AccountScreen } from '../screens/profile/AccountScreen';
+import type { ScreenProps, TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+// The Sell tab opens the listing form above the tabs, so it has no screen of its own.
+const renderNothing = () => null;
+
+export function MainTabs({ navigation }: ScreenProps<'Tabs'>) {
+  const runIfVerified = useVerificationGate();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen
+        name="Sell"
+        listeners={{
+          tabPress: event => {
+            event.preventDefault();
+            runIfVerified(() => navigation.navigate('ListingForm'));
+          },
+        }}
+      >
+        {renderNothing}
+      </Tabs.Screen>
+      <Tabs.Screen name="Messages" component={InboxScreen} />
+      <Tabs.Screen name="Profile" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+
+import { BrandGradient } from '../../components/BrandGradient';
+import { LoadFailure } from '../../components/EmptyState';
+import { LogoMark } from '../../components/LogoMark';
+import { ScreenFrame } from '../../components/Screen';
+
+/** Continues the splash screen until `queries` have data. */
+export function LaunchScreen({ queries }: { queries: UseQueryResult[] }) {
+  const failedQuery = queries.find(query => query.isError || query.isPaused);
+  if (failedQuery) {
+    return (
+      <ScreenFrame>
+        <LoadFailure
+          error={failedQuery.error}
+          onRetry={() => queries.forEach(query => query.refetch())}
+        />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <BrandGradient accessible role="progressbar" aria-label="Loading" style={styles.splash}>
+      <LogoMark size={100} color="onBrand" />
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
