@@ -1,0 +1,157 @@
+import { type RefObject, useEffect, useRef, useState } from 'react';
+
+import { useIsOnline } from '../../../data/api/connection';
+import { useAddressesQuery, useCreateAddressMutation } from '../../../data/queries/addresses';
+import { useConfig } from '../../../data/queries/config';
+import { useMe } from '../../../data/queries/me';
+import {
+  type Address,
+  type AddressValues,
+  createBlankAddressValues,
+  formatAddress,
+} from '../../../domain/addresses';
+import { showFieldErrors } from '../../hooks/formErrors';
+import { Button } from '../Button';
+import { LoadFailure } from '../EmptyState';
+import { ErrorNotice } from '../ErrorNotice';
+import { OfflineHint } from '../Offline';
+import { OptionCard } from '../OptionCard';
+import { Sheet } from '../Sheet';
+import { RowsSkeleton } from '../Skeleton';
+import { Column } from '../Stack';
+import { AddressFields } from './AddressFields';
+import { useAddressForm } from './useAddressForm';
+
+interface FormProps {
+  /** The text typed so far, which outlives the sheet's content. */
+  typedValuesRef: RefObject<AddressValues | null>;
+  isFirstAddress: boolean;
+  onCreated(address: Address): void;
+  onCancel(): void;
+}
+
+function NewAddressForm({ typedValuesRef, isFirstAddress, onCreated, onCancel }: FormProps) {
+  const isOnline = useIsOnline();
+  const blankValues = createBlankAddressValues(useMe(), useConfig().phoneRegion, isFirstAddress);
+  const [initialValues] = useState(() => typedValuesRef.current ?? blankValues);
+  const form = useAddressForm(initialValues);
+  const creation = useCreateAddressMutation();
+  const [formError, setFormError] = useState<unknown>(null);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          typedValuesRef.current = values;
+        },
+      }),
+    [form, typedValuesRef],
+  );
+
+  function saveAddress(values: AddressValues) {
+    setFormError(null);
+    creation.mutateAsync(values).then(onCreated, error => {
+      setFormError(showFieldErrors(form, error) ? null : error);
+    });
+  }
+
+  return (
+    <>
+      <AddressFields form={form} />
+      <ErrorNotice error={formError} />
+      <Column gap="xs">
+        <OfflineHint />
+        <Button
+          label="Save address"
+          isBusy={creation.isPending || creation.isSuccess}
+          isDisabled={!isOnline}
+          onPress={form.handleSubmit(saveAddress)}
+        />
+        {!isFirstAddress && (
+          <Button label="Use a saved address" variant="text" onPress={onCancel} />
+        )}
+      </Column>
+    </>
+  );
+}
+
+interface Props {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  selectedId: string | null | undefined;
+  onSelect(address: Address): void;
+}
+
+function AddressChooser({
+  selectedId,
+  onSelect,
+  onClose,
+  typedValuesRef,
+}: Props & Pick<FormProps, 'typedValuesRef'>) {
+  const query = useAddressesQuery();
+  const { maxAddressCount } = useConfig().limits;
+  const [isAdding, setIsAdding] = useState(false);
+  const addresses = query.data;
+
+  function selectAddress(address: Address) {
+    onSelect(address);
+    onClose();
+  }
+
+  if (!addresses) {
+    return query.isError || query.isPaused ? (
+      <LoadFailure error={query.error} onRetry={query.refetch} />
+    ) : (
+      <RowsSkeleton rowCount={2} />
+    );
+  }
+  if (isAdding || addresses.length === 0) {
+    return (
+      <NewAddressForm
+        typedValuesRef={typedValuesRef}
+        isFirstAddress={addresses.length === 0}
+        onCancel={() => setIsAdding(false)}
+        onCreated={address => {
+          typedValuesRef.current = null;
+          selectAddress(address);
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <Column role="radiogroup" gap="sm">
+        {addresses.map(address => (
+          <OptionCard
+            key={address.id}
+            icon="map-pin"
+            label={address.label}
+            description={formatAddress(address)}
+            isSelected={address.id === selectedId}
+            onPress={() => selectAddress(address)}
+          />
+        ))}
+      </Column>
+      {addresses.length < maxAddressCount && (
+        <Button
+          label="Add an address"
+          icon="plus"
+          variant="secondary"
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Chooses a saved address or adds one, then closes. Typed text survives closing the sheet. */
+export function AddressSheet(props: Props) {
+  const typedValuesRef = useRef<AddressValues | null>(null);
+  return (
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title}>
+      <AddressChooser {...props} typedValuesRef={typedValuesRef} />
+    </Sheet>
+  );
+}
