@@ -1,4 +1,19 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+const DEBUG_API_URL = 'http://127.0.0.1:8000';
+
+module.exports = api => {
+  if (!api.env('production')) {
+    process.env.SORELLA_API_URL ??= DEBUG_API_URL;
+  } else if (!process.env.SORELLA_API_URL?.startsWith('https://')) {
+    throw new Error(
+      `A release build needs an HTTPS address: SORELLA_API_URL=${process.env.SORELLA_API_URL}`,
+    );
+  }
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['transform-inline-environment-variables', { include: ['SORELLA_API_URL'] }],
+      '@babel/plugin-transform-export-namespace-from',
+      'react-native-worklets/plugin',
+    ],
+  };
 };

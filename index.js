@@ -1,9 +1,11 @@
-/**
- * @format
- */
+import { AppRegistry, LogBox } from 'react-native';
 
-import { AppRegistry } from 'react-native';
-import { App } from './src/App';
 import { name as appName } from './app.json';
+import { PhoneApp } from './src/PhoneApp';
 
-AppRegistry.registerComponent(appName, () => App);
+// Reanimated logs this for every dependency array in the bottom sheet's own hooks.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
+
+AppRegistry.registerComponent(appName, () => () => (
+  <PhoneApp apiUrl={process.env.SORELLA_API_URL} />
+));

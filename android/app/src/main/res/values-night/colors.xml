@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#B7A2FF</color>
+</resources>
