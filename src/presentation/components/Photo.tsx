@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { isSignedUrl, usePrivatePhotoQuery } from '../../data/queries/privatePhotos';
 import { createStylesHook } from '../theme';
 import { Icon } from './Icon';
 
@@ -9,11 +10,17 @@ interface Props {
   uri: string | null | undefined;
   /** Omit it when text beside the photo already describes it. */
   label?: string;
+  /** `contain` shows the whole photo. */
+  fit?: 'cover' | 'contain';
   /** Must give the photo a size. */
   style?: StyleProp<ViewStyle>;
 }
 
-function FadingImage({ uri }: { uri: string }) {
+interface ImageProps extends Pick<Props, 'fit'> {
+  uri: string;
+}
+
+function FadingImage({ uri, fit }: ImageProps) {
   const [hasFailed, setHasFailed] = useState(false);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -24,6 +31,7 @@ function FadingImage({ uri }: { uri: string }) {
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Image
         source={{ uri }}
+        resizeMode={fit}
         style={StyleSheet.absoluteFill}
         onLoad={() => opacity.set(withTiming(1, { duration: 180 }))}
         onError={() => setHasFailed(true)}
@@ -32,8 +40,24 @@ function FadingImage({ uri }: { uri: string }) {
   );
 }
 
-/** A cropped photo that fades in over a placeholder. */
-export const Photo = memo(function PhotoView({ uri, label, style }: Props) {
+function PrivateImage({ uri, fit }: ImageProps) {
+  const { data: dataUri, isError } = usePrivatePhotoQuery(uri);
+  if (dataUri) {
+    return <FadingImage uri={dataUri} fit={fit} />;
+  }
+  return isError ? <Icon name="image-off" color="textMuted" /> : null;
+}
+
+function PhotoContent({ uri, fit }: ImageProps) {
+  return isSignedUrl(uri) ? (
+    <PrivateImage uri={uri} fit={fit} />
+  ) : (
+    <FadingImage key={uri} uri={uri} fit={fit} />
+  );
+}
+
+/** A photo that fades in over a placeholder. */
+export const Photo = memo(function PhotoView({ uri, label, fit = 'cover', style }: Props) {
   const styles = useStyles();
   return (
     <View
@@ -42,7 +66,7 @@ export const Photo = memo(function PhotoView({ uri, label, style }: Props) {
       aria-label={label}
       style={[styles.frame, style]}
     >
-      {uri ? <FadingImage key={uri} uri={uri} /> : <Icon name="image" color="textMuted" />}
+      {uri ? <PhotoContent uri={uri} fit={fit} /> : <Icon name="image" color="textMuted" />}
     </View>
   );
 });
