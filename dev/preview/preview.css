@@ -57,7 +57,7 @@ body {
 
 /* Focusing a field in a sheet that is still opening must not scroll the sheet's container. */
 .phone [role='dialog'] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 .status-bar {

@@ -1,0 +1,127 @@
+import struct
+import zlib
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from sorella.core.errors import InvalidFieldsError
+from sorella.media.encoding import THUMBNAIL_SIZE, encode_photo
+from tests.support.factories import create_jpeg, encode_image
+
+RED = (255, 0, 0)
+WHITE = (255, 255, 255)
+# How a camera stores an upright picture for each EXIF orientation.
+STORED_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_90,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_270,
+}
+
+
+def decode_full_photo(content):
+    return Image.open(BytesIO(encode_photo(content).full))
+
+
+def get_refusal_message(content):
+    with pytest.raises(InvalidFieldsError) as refusal:
+        encode_photo(content)
+    return refusal.value.message
+
+
+def declare_png_size(width, height):
+    content = encode_image(Image.new("RGB", (1, 1)), "PNG")
+    header = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
+    return content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_photo_is_upright_and_unmirrored(orientation):
+    image = Image.new("RGB", (80, 40), "white")
+    image.paste(RED, (0, 0, 20, 20))
+    if orientation in STORED_TRANSPOSITIONS:
+        image = image.transpose(STORED_TRANSPOSITIONS[orientation])
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+
+    photo = decode_full_photo(encode_image(image, exif=exif))
+
+    assert photo.size == (80, 40)
+    assert photo.getpixel((5, 5)) == pytest.approx(RED, abs=12)
+
+
+@pytest.mark.parametrize("variant", ["full", "thumbnail"])
+def test_metadata_is_removed(variant):
+    exif = Image.Exif()
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSAreaInformation] = b"private"
+    content = encode_image(Image.new("RGB", (8, 8)), exif=exif, xmp=b"private", comment="private")
+
+    assert b"private" not in getattr(encode_photo(content), variant)
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_color"),
+    [
+        pytest.param(encode_image(Image.new("RGBA", (8, 8)), "PNG"), WHITE, id="transparent"),
+        pytest.param(encode_image(Image.new("CMYK", (8, 8), (0, 255, 255, 0))), RED, id="cmyk"),
+        pytest.param(encode_image(Image.new("P", (8, 8), RED), "PNG"), RED, id="palette"),
+        pytest.param(encode_image(Image.new("L", (8, 8), 128)), (128,) * 3, id="grayscale"),
+        pytest.param(
+            encode_image(Image.new("I;16", (8, 8), 32896), "PNG"), (128,) * 3, id="16-bit"
+        ),
+        pytest.param(
+            encode_image(
+                Image.new("RGB", (8, 8), RED),
+                "MPO",
+                save_all=True,
+                append_images=[Image.new("RGB", (8, 8))],
+            ),
+            RED,
+            id="multi-picture",
+        ),
+        pytest.param(
+            encode_image(Image.new("RGB", (8, 8), RED), icc_profile=b"damaged"),
+            RED,
+            id="damaged-profile",
+        ),
+        pytest.param(
+            encode_image(
+                Image.new("RGB", (8, 8), RED),
+                icc_profile=ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes(),
+            ),
+            RED,
+            id="embedded-profile",
+        ),
+    ],
+)
+def test_photo_keeps_its_color(content, expected_color):
+    assert decode_full_photo(content).getpixel((4, 4)) == pytest.approx(expected_color, abs=4)
+
+
+def test_thumbnail_has_card_size():
+    assert Image.open(BytesIO(encode_photo(create_jpeg()).thumbnail)).size == THUMBNAIL_SIZE
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_text"),
+    [
+        pytest.param(b"\0\0\0\x18ftypheic" + bytes(40), "HEIC", id="heic"),
+        pytest.param(encode_image(Image.new("RGB", (8, 8)), "WEBP"), "WebP", id="webp"),
+        pytest.param(create_jpeg()[:-20], "couldn’t read", id="truncated"),
+        pytest.param(b"", "couldn’t read", id="empty"),
+    ],
+)
+def test_unreadable_photo_is_refused_with_the_accepted_formats(content, expected_text):
+    message = get_refusal_message(content)
+
+    assert expected_text in message
+    assert "JPEG or PNG" in message
+
+
+@pytest.mark.parametrize("side_length", [5001, 60_000])
+def test_small_file_that_declares_huge_dimensions_is_refused(side_length):
+    assert "25 megapixels" in get_refusal_message(declare_png_size(side_length, side_length))
