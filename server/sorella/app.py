@@ -15,6 +15,7 @@ from sorella.endpoints import close_context
 from sorella.error_handlers import register_error_handlers
 from sorella.feed import routes as feed_routes
 from sorella.listings import routes as listings_routes
+from sorella.listings import selling_routes
 from sorella.media import routes as media_routes
 from sorella.messaging import routes as messaging_routes
 from sorella.moderation import routes as moderation_routes
@@ -35,6 +36,7 @@ BLUEPRINTS = [
     messaging_routes.blueprint,
     moderation_routes.blueprint,
     orders_routes.blueprint,
+    selling_routes.blueprint,
     shops_routes.blueprint,
     system_routes.blueprint,
     verification_routes.blueprint,

@@ -42,7 +42,8 @@ class Listing(Entity):
         UniqueConstraint("shop_id", "idempotency_key"),
         Index(None, "state", "sort_key"),
         Index(None, "shop_id", "state", "sort_key"),
-        Index(None, "state", "prep_date"),
+        Index(None, "shop_id", "proposed_price_minor"),
+        Index(None, "state", "prep_date_ends_at"),
     )
 
     shop_id: Mapped[Id] = mapped_column(ForeignKey("shops.id"))
@@ -66,6 +67,8 @@ class Listing(Entity):
     # A copy of the pickup address's city: the only part that other members receive.
     city: Mapped[str] = mapped_column(String(limits.MAX_CITY_LENGTH))
     prep_date: Mapped[date | None]
+    # The end of `prep_date` where the seller is. The worker pauses the listing at this time.
+    prep_date_ends_at: Mapped[datetime | None]
     state: Mapped[ListingState]
     takedown_reason: Mapped[str | None] = mapped_column(String(limits.MAX_REASON_LENGTH))
     idempotency_key: Mapped[str | None] = mapped_column(String(100))
