@@ -4,7 +4,7 @@ import threading
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import Image, ImageCms, ImageFile, ImageOps
 
 from sorella.core import limits
 from sorella.core.errors import InvalidFieldsError
@@ -13,6 +13,9 @@ FULL_SIZE = (1600, 1600)
 THUMBNAIL_SIZE = (480, 576)
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 25 megapixels. Choose a smaller one."
+
+# Phones and browsers display a JPEG whose pixel data ends early, so it is accepted here too.
+ImageFile.LOAD_TRUNCATED_IMAGES = True
 
 # Decoding the largest photo takes about 200 MB, so a process decodes one at a time.
 decode_lock = threading.Lock()

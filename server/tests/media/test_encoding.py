@@ -102,6 +102,10 @@ def test_photo_keeps_its_color(content, expected_color):
     assert decode_full_photo(content).getpixel((4, 4)) == pytest.approx(expected_color, abs=4)
 
 
+def test_jpeg_whose_pixel_data_ends_early_is_accepted():
+    assert decode_full_photo(create_jpeg()[:-20]).size == (60, 72)
+
+
 def test_thumbnail_has_card_size():
     assert Image.open(BytesIO(encode_photo(create_jpeg()).thumbnail)).size == THUMBNAIL_SIZE
 
@@ -111,7 +115,7 @@ def test_thumbnail_has_card_size():
     [
         pytest.param(b"\0\0\0\x18ftypheic" + bytes(40), "HEIC", id="heic"),
         pytest.param(encode_image(Image.new("RGB", (8, 8)), "WEBP"), "WebP", id="webp"),
-        pytest.param(create_jpeg()[:-20], "couldn’t read", id="truncated"),
+        pytest.param(create_jpeg()[:100], "couldn’t read", id="truncated-header"),
         pytest.param(b"", "couldn’t read", id="empty"),
     ],
 )
