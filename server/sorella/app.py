@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sorella.account_deletion import routes as account_deletion_routes
 from sorella.accounts import routes as accounts_routes
+from sorella.accounts.commands import command_group as account_commands
 from sorella.badges import routes as badges_routes
 from sorella.claims import routes as claims_routes
 from sorella.context import Runtime, Services
@@ -14,8 +15,8 @@ from sorella.core.settings import Settings
 from sorella.endpoints import close_context
 from sorella.error_handlers import register_error_handlers
 from sorella.feed import routes as feed_routes
+from sorella.listings import address_routes, selling_routes
 from sorella.listings import routes as listings_routes
-from sorella.listings import selling_routes
 from sorella.media import routes as media_routes
 from sorella.messaging import routes as messaging_routes
 from sorella.moderation import routes as moderation_routes
@@ -28,6 +29,7 @@ from sorella.verification import routes as verification_routes
 BLUEPRINTS = [
     account_deletion_routes.blueprint,
     accounts_routes.blueprint,
+    address_routes.blueprint,
     badges_routes.blueprint,
     claims_routes.blueprint,
     feed_routes.blueprint,
@@ -58,6 +60,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app.teardown_appcontext(close_context)
     register_request_hooks(app)
     register_error_handlers(app)
+    app.cli.add_command(account_commands)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     return app

@@ -32,6 +32,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("phone_hash", sa.String(length=64), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_sign_in_codes")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("auth_subject", sa.String(length=20), nullable=True),
@@ -187,6 +201,45 @@ def upgrade() -> None:
         op.f("ix_shops_managed_status_managed_requested_at"),
         "shops",
         ["managed_status", "managed_requested_at"],
+        unique=False,
+    )
+    op.create_table(
+        "verification_requests",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("selfie_photo_id", sa.String(length=36), nullable=True),
+        sa.Column("id_photo_id", sa.String(length=36), nullable=True),
+        sa.Column("declared_woman", sa.Boolean(), nullable=False),
+        sa.Column("previous_reject_reason", sa.String(length=500), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="verificationrequeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.String(length=36), nullable=True),
+        sa.Column("reviewed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_verification_requests_reviewer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_verification_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_verification_requests_status_created_at"),
+        "verification_requests",
+        ["status", "created_at"],
         unique=False,
     )
     op.create_table(

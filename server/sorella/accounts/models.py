@@ -63,6 +63,19 @@ class SessionToken(Base):
     user: Mapped[User] = relationship()
 
 
+class SignInCode(Base):
+    """The one outstanding code of a phone number. Both are stored only as keyed hashes."""
+
+    __tablename__ = "sign_in_codes"
+
+    phone_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
+    code_hash: Mapped[str] = mapped_column(String(64))
+    # The address that the code was sent to, which a new account takes.
+    email: Mapped[str | None] = mapped_column(String(254))
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class Address(Entity):
     __tablename__ = "addresses"
 

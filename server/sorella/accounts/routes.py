@@ -1,11 +1,50 @@
-from flask import Blueprint
+from flask import Blueprint, request
 
 from sorella.accounts.addresses import add_address, fetch_addresses
-from sorella.accounts.schemas import AddressPage, AddressRequest, AddressResponse, UserResponse
-from sorella.accounts.tokens import revoke_token
+from sorella.accounts.phones import build_phone_regions, normalize_phone
+from sorella.accounts.schemas import (
+    AddressPage,
+    AddressRequest,
+    AddressResponse,
+    CodeRequest,
+    CodeRequestResponse,
+    CodeSubmission,
+    PhoneRegionPage,
+    SessionResponse,
+    UserResponse,
+)
+from sorella.accounts.sign_in import authenticate_code, issue_code
+from sorella.accounts.tokens import issue_token, revoke_token
 from sorella.endpoints import Access, define_endpoint, get_bearer_token, get_context, get_user
 
 blueprint = Blueprint("accounts", __name__)
+
+
+@blueprint.get("/phone-regions")
+@define_endpoint(Access.PUBLIC)
+def list_phone_regions() -> PhoneRegionPage:
+    """List every country with its calling code, in one page."""
+    return PhoneRegionPage(items=build_phone_regions(), next_cursor=None)
+
+
+@blueprint.post("/auth/request-code")
+@define_endpoint(Access.PUBLIC)
+def request_code(json: CodeRequest) -> CodeRequestResponse:
+    """Send a sign-in code. The response is the same whether or not the number has an account."""
+    context = get_context()
+    phone = normalize_phone(json.phone, context.settings.phone_region)
+    issue_code(context, phone, json.email, request.remote_addr or "")
+    return CodeRequestResponse(phone=phone)
+
+
+@blueprint.post("/auth/verify")
+@define_endpoint(Access.PUBLIC)
+def verify_code(json: CodeSubmission) -> SessionResponse:
+    """Exchange a code for a session token, creating the account on its first sign-in."""
+    context = get_context()
+    phone = normalize_phone(json.phone, context.settings.phone_region)
+    user = authenticate_code(context, phone, json.code)
+    return SessionResponse(token=issue_token(context, user), user=UserResponse.model_validate(user))
 
 
 @blueprint.get("/me")

@@ -1,9 +1,11 @@
 from datetime import date, datetime
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, Field, field_validator
 
+from sorella.accounts.emails import normalize_email
 from sorella.accounts.models import Role, VerificationStatus
+from sorella.accounts.sign_in import CODE_LENGTH
 from sorella.core import limits
 from sorella.core.pagination import Page
 from sorella.core.schemas import ApiModel, SingleLine
@@ -25,6 +27,40 @@ class UserResponse(ApiModel):
     verification: VerificationStatus
     reject_reason: str | None
     created_at: datetime
+
+
+class PhoneRegion(ApiModel):
+    region: str = Field(description="The ISO 3166-1 alpha-2 code.")
+    name: str
+    calling_code: str
+
+
+class PhoneRegionPage(Page[PhoneRegion]):
+    pass
+
+
+class CodeRequest(ApiModel):
+    phone: PhoneText
+    email: Annotated[str, Field(max_length=254), AfterValidator(normalize_email)] | None = Field(
+        default=None, description="Used only if `phone` has no account yet."
+    )
+
+
+class CodeRequestResponse(ApiModel):
+    phone: str = Field(description="The number in E.164.")
+
+
+class CodeSubmission(ApiModel):
+    phone: PhoneText
+    code: str = Field(max_length=20, description="Characters other than digits are ignored.")
+
+    @field_validator("code")
+    @classmethod
+    def normalize_code(cls, code: str) -> str:
+        digits = "".join(str(int(character)) for character in code if character.isdecimal())
+        if len(digits) != CODE_LENGTH:
+            raise ValueError(f"Enter all {CODE_LENGTH} digits.")
+        return digits
 
 
 class SessionResponse(ApiModel):
