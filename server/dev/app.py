@@ -3,7 +3,7 @@
 from flask import Flask
 from flask_cors import CORS
 
-from dev import routes
+from dev import provider_routes, routes
 from dev.fakes.services import create_fake_services
 from dev.settings import create_dev_settings, get_database_url, get_state_directory
 from sorella.app import create_app
@@ -19,5 +19,6 @@ def create_dev_app() -> Flask:
     services = create_fake_services(get_state_directory(database_url), settings.public_url)
     app = create_app(settings, services)
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(provider_routes.blueprint)
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], max_age=3600)
     return app

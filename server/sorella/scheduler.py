@@ -20,7 +20,9 @@ SWEEP_INTERVAL_SECONDS = 5
 # The jobs of one group run in sequence. Groups run concurrently, so that a slow payment
 # gateway does not delay mail, nor a slow mail server the order timers.
 JOB_GROUPS: dict[str, list[Job]] = {
-    "orders": [*orders_jobs.JOBS, *claims_jobs.JOBS],
+    "orders": orders_jobs.TIMER_JOBS,
+    "payments": [*orders_jobs.PAYMENT_JOBS, *claims_jobs.JOBS],
+    "courier": orders_jobs.COURIER_JOBS,
     "maintenance": [
         *listings_jobs.JOBS,
         *media_jobs.JOBS,

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import event
 
+from dev import provider_routes
 from dev import routes as dev_routes
 from dev.database import create_database, delete_all_rows, drop_database
 from dev.fakes.services import create_fake_services
@@ -52,6 +53,7 @@ def services(settings, state_directory):
 def app(settings, services):
     app = create_app(settings, services)
     app.register_blueprint(dev_routes.blueprint)
+    app.register_blueprint(provider_routes.blueprint)
     return app
 
 

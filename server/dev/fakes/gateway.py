@@ -50,6 +50,9 @@ class FakePaymentGateway:
     def set_outcome(self, operation: GatewayOperation, outcome: GatewayOutcome) -> None:
         self.state[f"outcome:{operation}"] = outcome.value
 
+    def get_card(self, payer_id: str) -> str:
+        return str(self.state.get(f"card:{payer_id}", "4242"))
+
     def set_card(self, payer_id: str, last_four_digits: str) -> None:
         self.state[f"card:{payer_id}"] = last_four_digits
 
@@ -83,9 +86,9 @@ class FakePaymentGateway:
         return transfer or UnconfirmedTransfer.NOT_FOUND
 
     def get_payment_method(self, payer_id: str) -> PaymentMethod:
-        last_four_digits = self.state.get(f"card:{payer_id}", "4242")
         return PaymentMethod(
-            f"Card ending {last_four_digits}", f"{self.public_url}/dev/gateway/cards/{payer_id}"
+            f"Card ending {self.get_card(payer_id)}",
+            f"{self.public_url}/dev/gateway/cards/{payer_id}",
         )
 
     def register_payout_account(self, bank_account: BankAccount) -> PayoutAccount | Refusal:

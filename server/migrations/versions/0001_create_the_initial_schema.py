@@ -122,6 +122,66 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "operation_type",
+            sa.Enum(
+                "charge",
+                "cancellation_refund",
+                "claim_refund",
+                "payout",
+                name="operationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.String(length=64), nullable=False),
+        sa.Column("subject_id", sa.String(length=36), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "unknown",
+                name="attemptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(length=500), nullable=True),
+        sa.Column("reference", sa.String(length=255), nullable=True),
+        sa.Column("actor_id", sa.String(length=36), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("settled_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reconcile_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_payment_attempts_actor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_idempotency_key"),
+        "payment_attempts",
+        ["idempotency_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_operation_type_reconcile_at"),
+        "payment_attempts",
+        ["operation_type", "reconcile_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_subject_id"), "payment_attempts", ["subject_id"], unique=False
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("uploader_id", sa.String(length=36), nullable=False),
@@ -353,6 +413,176 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("reference_code", sa.String(length=7), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=100), nullable=True),
+        sa.Column("listing_id", sa.String(length=36), nullable=False),
+        sa.Column("shop_id", sa.String(length=36), nullable=False),
+        sa.Column("buyer_id", sa.String(length=36), nullable=False),
+        sa.Column("seller_id", sa.String(length=36), nullable=False),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("description", sa.String(length=2000), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fashion",
+                "clothes",
+                "accessories",
+                "beauty",
+                "lifestyle",
+                "handmade",
+                "kids",
+                "books",
+                "food",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "condition",
+            sa.Enum("new", "preloved", name="condition", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("size", sa.String(length=20), nullable=True),
+        sa.Column("photo_ids", sa.JSON(), nullable=False),
+        sa.Column("delivery_address_id", sa.String(length=36), nullable=False),
+        sa.Column("delivery_address", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("pickup_address", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("item_minor", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "accepted",
+                "picked_up",
+                "delivered",
+                "completed",
+                "cancelled",
+                "refunded",
+                "disputed",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "buyer_section",
+            sa.Enum(
+                "needs_you",
+                "in_progress",
+                "finished",
+                name="ordersection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "seller_section",
+            sa.Enum(
+                "needs_you",
+                "in_progress",
+                "finished",
+                name="ordersection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "payment_expired",
+                "declined",
+                "acceptance_expired",
+                "delivery_failed",
+                name="cancellationreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_stock_reservation", sa.Boolean(), nullable=False),
+        sa.Column("payment_ref", sa.String(length=255), nullable=True),
+        sa.Column("payment_method_label", sa.String(length=255), nullable=True),
+        sa.Column("refund_due_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("tracking_no", sa.String(length=255), nullable=True),
+        sa.Column("pickup_starts_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("pickup_ends_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("courier_call_due_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("claim_id", sa.String(length=36), nullable=True),
+        sa.Column("has_seller_replied", sa.Boolean(), nullable=False),
+        sa.Column(
+            "alert_type",
+            sa.Enum(
+                "booking_failed",
+                "not_collected",
+                "not_delivered",
+                "charge_unconfirmed",
+                "refund_failed",
+                "refund_unconfirmed",
+                "payout_failed",
+                "payout_unconfirmed",
+                name="orderalerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("alert_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("paid_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("delivered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("refunded_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_orders_buyer_id")),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_orders_listing_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_orders_seller_id")),
+        sa.ForeignKeyConstraint(["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "buyer_id", "idempotency_key", name=op.f("uq_orders_buyer_id_idempotency_key")
+        ),
+        sa.UniqueConstraint("reference_code", name=op.f("uq_orders_reference_code")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_orders_alert_at"), "orders", ["alert_at"], unique=False)
+    op.create_index(
+        op.f("ix_orders_buyer_id_buyer_section_created_at"),
+        "orders",
+        ["buyer_id", "buyer_section", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_courier_call_due_at"), "orders", ["courier_call_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_orders_deadline_at"), "orders", ["deadline_at"], unique=False)
+    op.create_index(
+        op.f("ix_orders_listing_id_state"), "orders", ["listing_id", "state"], unique=False
+    )
+    op.create_index(op.f("ix_orders_refund_due_at"), "orders", ["refund_due_at"], unique=False)
+    op.create_index(
+        op.f("ix_orders_seller_id_seller_section_created_at"),
+        "orders",
+        ["seller_id", "seller_section", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_seller_id_state"), "orders", ["seller_id", "state"], unique=False
+    )
+    op.create_table(
         "saved_listings",
         sa.Column("user_id", sa.String(length=36), nullable=False),
         sa.Column("listing_id", sa.String(length=36), nullable=False),
@@ -369,5 +599,86 @@ def upgrade() -> None:
         op.f("ix_saved_listings_user_id_created_at"),
         "saved_listings",
         ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "courier_events",
+        sa.Column("order_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "event_type",
+            sa.Enum(
+                "picked_up", "delivered", name="couriereventtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_courier_events_order_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "event_type", name=op.f("pk_courier_events")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "order_timeline_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("order_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "accepted",
+                "picked_up",
+                "delivered",
+                "completed",
+                "cancelled",
+                "refunded",
+                "disputed",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_timeline_entries_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_timeline_entries")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("order_id", sa.String(length=36), nullable=False),
+        sa.Column("seller_id", sa.String(length=36), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled", "sent", "failed", name="payoutstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_reason", sa.String(length=500), nullable=True),
+        sa.Column("due_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payouts_order_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_payouts_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_payouts_order_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_payouts_next_attempt_at"), "payouts", ["next_attempt_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payouts_seller_id_status_due_at_amount_minor"),
+        "payouts",
+        ["seller_id", "status", "due_at", "amount_minor"],
         unique=False,
     )

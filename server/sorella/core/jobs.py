@@ -1,6 +1,7 @@
 """Support for the worker's sweeps."""
 
 from collections.abc import Callable
+from typing import TypeVar
 
 import structlog
 from sqlalchemy import Select
@@ -8,12 +9,13 @@ from sqlalchemy import Select
 from sorella.context import Context
 
 Job = Callable[[Context], None]
+IdT = TypeVar("IdT")
 
 logger = structlog.get_logger()
 
 
 def process_due_rows(
-    context: Context, due_ids: Select[str], process_row: Callable[[Context, str], None]
+    context: Context, due_ids: Select[IdT], process_row: Callable[[Context, IdT], None]
 ) -> None:
     """Call `process_row` for each id in `due_ids`, one transaction per row.
 
