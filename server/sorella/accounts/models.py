@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sorella.core import limits
-from sorella.core.database import Base, Entity, Id
+from sorella.core.database import Base, Entity, Id, generate_id
 
 FORMER_MEMBER_NAME = "Former member"
 
@@ -92,6 +92,10 @@ class Address(Entity):
 class Block(Base):
     __tablename__ = "blocks"
 
+    # Identifies the block in the API, which exposes no other member's user id.
+    id: Mapped[Id] = mapped_column(unique=True, default=generate_id)
     blocker_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
     blocked_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    # Whether the blocker saw the other member's shop name rather than her first name.
+    is_known_as_shop: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -1,0 +1,49 @@
+"""Staff access to members' threads. Every read is audited."""
+
+from sorella.accounts.models import User
+from sorella.audit.entries import record_audit_entry
+from sorella.context import Context
+from sorella.core.errors import ConflictOfInterestError, NotFoundError
+from sorella.core.pagination import PageQuery
+from sorella.messaging.messages import list_messages
+from sorella.messaging.models import Message, Thread
+from sorella.messaging.serializers import get_seller_name
+from sorella.moderation.models import ReportStatus
+from sorella.moderation.reports import get_report, is_involved_in_report
+from sorella.moderation.schemas import TranscriptMessage, TranscriptPage
+
+
+def serialize_transcript_message(thread: Thread, message: Message) -> TranscriptMessage:
+    is_from_buyer = message.sender_id == thread.buyer_id
+    return TranscriptMessage(
+        id=message.id,
+        side="buyer" if is_from_buyer else "seller",
+        sender_name=thread.buyer.public_name if is_from_buyer else get_seller_name(thread),
+        body=message.body,
+        sent_at=message.sent_at,
+    )
+
+
+def read_transcript(
+    context: Context, staff: User, thread: Thread, query: PageQuery
+) -> TranscriptPage:
+    """Return one page of `thread`, newest first. Commits the audit entry."""
+    page = list_messages(context, thread, query)
+    record_audit_entry(context, staff.id, "thread.read", thread.id)
+    context.session.commit()
+    return TranscriptPage(
+        items=[serialize_transcript_message(thread, message) for message in page.rows],
+        next_cursor=page.next_cursor,
+        message_count=thread.last_sequence,
+    )
+
+
+def read_report_transcript(
+    context: Context, staff: User, report_id: str, query: PageQuery
+) -> TranscriptPage:
+    report = get_report(context, report_id)
+    if report.thread is None or report.status is not ReportStatus.OPEN:
+        raise NotFoundError("A conversation can be read only while its report is open.")
+    if is_involved_in_report(context, staff, report):
+        raise ConflictOfInterestError
+    return read_transcript(context, staff, report.thread, query)

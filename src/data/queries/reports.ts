@@ -1,0 +1,50 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Schemas } from '../../types/api';
+import { useApi } from '../api/ApiContext';
+import { readData } from '../api/client';
+import { CURSOR_PAGINATION } from './pagination';
+import { useInvalidateResources } from './queryClient';
+
+const getReportKey = (reportId: string) => ['staff', 'reports', reportId];
+
+export function useCreateReportMutation() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schemas['ReportCreateRequest']) =>
+      api.POST('/reports', { body }).then(readData),
+  });
+}
+
+export function useReportQueueQuery() {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['staff', 'reports'],
+    queryFn: ({ pageParam }) =>
+      api.GET('/staff/reports', { params: { query: { cursor: pageParam } } }).then(readData),
+    ...CURSOR_PAGINATION,
+  });
+}
+
+export function useReportQuery(reportId: string) {
+  const api = useApi();
+  const params = { path: { report_id: reportId } };
+  return useQuery({
+    queryKey: getReportKey(reportId),
+    queryFn: () => api.GET('/staff/reports/{report_id}', { params }).then(readData),
+  });
+}
+
+export function useDecideReportMutation(reportId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
+  const params = { path: { report_id: reportId } };
+  return useMutation({
+    mutationFn: (body: Schemas['ReportDecisionRequest']) =>
+      api.POST('/staff/reports/{report_id}/decide', { params, body }).then(readData),
+    onSuccess: report => queryClient.setQueryData(getReportKey(reportId), report),
+    // A refusal can mean that a colleague decided first.
+    onSettled: () => invalidateResources('staff', 'badges', 'listings', 'shops'),
+  });
+}

@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+import type { Schemas } from '../types/api';
+import { createTextSchema } from './textSchema';
+
+export type ReportReason = Schemas['ReportReason'];
+export type ReportSubjectType = Schemas['ReportSummary']['subjectType'];
+/** Identifies a member by her listing or by a thread with her. */
+export type SafetySubject = { listingId: string } | { threadId: string };
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  prohibited: 'Prohibited or unsafe item',
+  counterfeit: 'Fake or misleading',
+  scam: 'Scam or off-app payment',
+  harassment: 'Harassment or threats',
+  inappropriate: 'Offensive content',
+  other: 'Something else',
+};
+
+export const REPORT_REASONS: Record<ReportSubjectType, ReportReason[]> = {
+  listing: ['prohibited', 'counterfeit', 'scam', 'inappropriate', 'other'],
+  conversation: ['harassment', 'scam', 'inappropriate', 'other'],
+};
+
+export function createReportSchema(subjectType: ReportSubjectType, maxLength: number) {
+  return z
+    .object({
+      reason: z.enum(REPORT_REASONS[subjectType], 'Choose a reason.'),
+      details: createTextSchema({ minLength: 0, maxLength, isMultiline: true }),
+    })
+    .check(
+      z.refine(({ reason, details }) => reason !== 'other' || details !== '', {
+        path: ['details'],
+        error: 'Tell us what’s wrong.',
+      }),
+    );
+}
+
+export type ReportValues = z.infer<ReturnType<typeof createReportSchema>>;
