@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import type { Schemas } from '../types/api';
 import { createTextSchema } from './textSchema';
 
+export type Report = Schemas['ReportResponse'];
 export type ReportReason = Schemas['ReportReason'];
 export type ReportSubjectType = Schemas['ReportSummary']['subjectType'];
 /** Identifies a member by her listing or by a thread with her. */

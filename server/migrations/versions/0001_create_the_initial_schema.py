@@ -112,12 +112,15 @@ def upgrade() -> None:
     )
     op.create_table(
         "blocks",
+        sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("blocker_id", sa.String(length=36), nullable=False),
         sa.Column("blocked_id", sa.String(length=36), nullable=False),
+        sa.Column("is_known_as_shop", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint("id", name=op.f("uq_blocks_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -602,6 +605,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("listing_id", sa.String(length=36), nullable=False),
+        sa.Column("buyer_id", sa.String(length=36), nullable=False),
+        sa.Column("seller_id", sa.String(length=36), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_threads_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_threads_listing_id")
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_threads_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("listing_id", "buyer_id", name=op.f("uq_threads_listing_id_buyer_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "courier_events",
         sa.Column("order_id", sa.String(length=36), nullable=False),
         sa.Column(
@@ -616,6 +637,54 @@ def upgrade() -> None:
             ["order_id"], ["orders.id"], name=op.f("fk_courier_events_order_id")
         ),
         sa.PrimaryKeyConstraint("order_id", "event_type", name=op.f("pk_courier_events")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "inbox_entries",
+        sa.Column("thread_id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_inbox_entries_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_inbox_entries_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_inbox_entries")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id_last_message_at_thread_id"),
+        "inbox_entries",
+        ["user_id", "last_message_at", "thread_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id_unread_count"),
+        "inbox_entries",
+        ["user_id", "unread_count"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("thread_id", sa.String(length=36), nullable=False),
+        sa.Column("sender_id", sa.String(length=36), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("body", sa.String(length=1000), nullable=True),
+        sa.Column("idempotency_key", sa.String(length=100), nullable=True),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "thread_id",
+            "idempotency_key",
+            name=op.f("uq_messages_sender_id_thread_id_idempotency_key"),
+        ),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -681,4 +750,62 @@ def upgrade() -> None:
         "payouts",
         ["seller_id", "status", "due_at", "amount_minor"],
         unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("reporter_id", sa.String(length=36), nullable=False),
+        sa.Column("reported_user_id", sa.String(length=36), nullable=False),
+        sa.Column("listing_id", sa.String(length=36), nullable=False),
+        sa.Column("thread_id", sa.String(length=36), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "prohibited",
+                "counterfeit",
+                "scam",
+                "harassment",
+                "inappropriate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.String(length=500), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "dismissed",
+                "taken_down",
+                "revoked",
+                name="reportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by", sa.String(length=36), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_reports_decided_by")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_reports_listing_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_reports_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_reports_listing_id_status"), "reports", ["listing_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_status_created_at"), "reports", ["status", "created_at"], unique=False
     )

@@ -3,7 +3,7 @@
 from sorella.accounts.models import FORMER_MEMBER_NAME, User
 from sorella.context import Context
 from sorella.listings.models import Listing, ListingState
-from sorella.media.urls import build_thumbnail_url
+from sorella.listings.serialization import build_cover_url
 from sorella.messaging.models import InboxEntry, Message, Thread
 from sorella.messaging.schemas import (
     MessageResponse,
@@ -42,9 +42,7 @@ def serialize_thread_listing(context: Context, listing: Listing) -> ThreadListin
         id=listing.id,
         title=listing.title,
         price_minor=listing.price_minor,
-        thumbnail_url=(
-            None if is_removed else build_thumbnail_url(context.settings, listing.photo_ids[0])
-        ),
+        thumbnail_url=None if is_removed else build_cover_url(context.settings, listing.photo_ids),
         state=listing.state,
     )
 

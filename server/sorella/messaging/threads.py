@@ -9,7 +9,8 @@ from sorella.accounts.models import Block, User
 from sorella.context import Context
 from sorella.core.errors import ConflictError, NotFoundError
 from sorella.core.pagination import PageQuery, RowPage, fetch_page
-from sorella.listings.models import Listing, ListingState
+from sorella.listings.models import Listing
+from sorella.listings.visibility import PUBLIC_STATES
 from sorella.messaging.models import InboxEntry, Thread
 from sorella.messaging.schemas import SendRestriction, ThreadOpenRequest
 from sorella.orders.models import Order
@@ -53,7 +54,7 @@ def open_listing_thread(context: Context, buyer: User, listing_id: str) -> Threa
     listing = context.session.get(Listing, listing_id)
     if (
         listing is None
-        or listing.state in (ListingState.DRAFT, ListingState.REMOVED)
+        or listing.state not in PUBLIC_STATES
         or is_blocked(context.session, buyer.id, listing.shop.owner_id)
     ):
         raise NotFoundError("This listing is no longer available.")

@@ -3,7 +3,8 @@
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.listings.models import Listing
-from sorella.media.urls import build_photo_url, build_thumbnail_url
+from sorella.listings.serialization import build_cover_url
+from sorella.media.urls import build_photo_url
 from sorella.moderation.models import Report, ReportStatus
 from sorella.moderation.reports import (
     is_involved_in_report,
@@ -26,7 +27,7 @@ def serialize_staff_listing(context: Context, listing: Listing) -> StaffListing:
         description=listing.description,
         price_minor=listing.price_minor,
         photo_urls=[build_photo_url(context.settings, photo_id) for photo_id in photo_ids],
-        thumbnail_url=build_thumbnail_url(context.settings, photo_ids[0]) if photo_ids else None,
+        thumbnail_url=build_cover_url(context.settings, photo_ids),
         shop_name=listing.shop.name,
         city=listing.city,
         state=listing.state,

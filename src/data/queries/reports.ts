@@ -1,12 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Schemas } from '../../types/api';
 import { useApi } from '../api/ApiContext';
 import { readData } from '../api/client';
 import { CURSOR_PAGINATION } from './pagination';
 import { useInvalidateResources } from './queryClient';
-
-const getReportKey = (reportId: string) => ['staff', 'reports', reportId];
 
 export function useCreateReportMutation() {
   const api = useApi();
@@ -30,20 +28,22 @@ export function useReportQuery(reportId: string) {
   const api = useApi();
   const params = { path: { report_id: reportId } };
   return useQuery({
-    queryKey: getReportKey(reportId),
+    queryKey: ['staff', 'reports', reportId],
     queryFn: () => api.GET('/staff/reports/{report_id}', { params }).then(readData),
   });
 }
 
-export function useDecideReportMutation(reportId: string) {
+export function useDecideReportMutation(
+  reportId: string,
+  onDecided: (decision: Schemas['ReportDecision']) => void,
+) {
   const api = useApi();
-  const queryClient = useQueryClient();
   const invalidateResources = useInvalidateResources();
   const params = { path: { report_id: reportId } };
   return useMutation({
     mutationFn: (body: Schemas['ReportDecisionRequest']) =>
       api.POST('/staff/reports/{report_id}/decide', { params, body }).then(readData),
-    onSuccess: report => queryClient.setQueryData(getReportKey(reportId), report),
+    onSuccess: (_report, { decision }) => onDecided(decision),
     // A refusal can mean that a colleague decided first.
     onSettled: () => invalidateResources('staff', 'badges', 'listings', 'shops'),
   });

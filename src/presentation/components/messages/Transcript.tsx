@@ -1,0 +1,44 @@
+import { listPageItems, type PagedQuery } from '../../../data/queries/pagination';
+import { formatDayAndTime } from '../../../domain/dates';
+import type { Schemas } from '../../../types/api';
+import { Button } from '../Button';
+import { LoadFailure } from '../EmptyState';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+import { MessageBubble } from './MessageBubble';
+import { MessagesSkeleton } from './MessagesSkeleton';
+
+const SIDE_LABELS = { buyer: 'Buyer', seller: 'Seller' };
+
+/** Two members' conversation as staff read it, oldest first, with the seller on the right. */
+export function Transcript({ query }: { query: PagedQuery<Schemas['TranscriptMessage']> }) {
+  if (!query.data) {
+    return query.isError || query.isPaused ? (
+      <LoadFailure error={query.error} onRetry={query.refetch} />
+    ) : (
+      <MessagesSkeleton />
+    );
+  }
+  const messages = listPageItems(query.data).reverse();
+  return (
+    <Column gap="md">
+      {query.hasNextPage && (
+        <Button
+          label={query.isError ? 'Couldn’t load more. Retry' : 'Show earlier messages'}
+          variant="text"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      {messages.length === 0 && <Text color="textMuted">They haven’t sent any messages.</Text>}
+      {messages.map(({ id, side, senderName, body, sentAt }) => (
+        <Column key={id} gap="xs">
+          <Text variant="small" color="textMuted" align={side === 'seller' ? 'right' : 'left'}>
+            {`${senderName} · ${SIDE_LABELS[side]} · ${formatDayAndTime(sentAt)}`}
+          </Text>
+          <MessageBubble body={body} senderName={senderName} isOutgoing={side === 'seller'} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
