@@ -1,16 +1,49 @@
+import { useState } from 'react';
+
+import { convertDigitsToAscii } from '../../domain/text';
 import { createStylesHook, radii, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useInputComponent } from './TextField';
 
 interface Props {
   value: number;
   min?: number;
   max: number;
   onChange(value: number): void;
+  /** Also lets the member type the number. */
+  isEditable?: boolean;
 }
 
-export function QuantityStepper({ value, min = 1, max, onChange }: Props) {
+function QuantityInput({ value, min, max, onChange }: Required<Omit<Props, 'isEditable'>>) {
+  const Input = useInputComponent();
+  // The value that was current when she emptied the input.
+  const [clearedValue, setClearedValue] = useState<number | null>(null);
+
+  function changeText(text: string) {
+    const digits = convertDigitsToAscii(text).replace(/\D/g, '');
+    setClearedValue(digits === '' ? value : null);
+    if (digits !== '') {
+      onChange(Math.min(Math.max(Number(digits), min), max));
+    }
+  }
+
+  return (
+    <Input
+      aria-label="Quantity"
+      inputMode="numeric"
+      allowFontScaling={false}
+      selectTextOnFocus
+      value={clearedValue === value ? '' : String(value)}
+      onChangeText={changeText}
+      onBlur={() => setClearedValue(null)}
+      style={useStyles().input}
+    />
+  );
+}
+
+export function QuantityStepper({ value, min = 1, max, onChange, isEditable }: Props) {
   return (
     <Row justify="space-between" style={useStyles().stepper}>
       <IconButton
@@ -19,9 +52,13 @@ export function QuantityStepper({ value, min = 1, max, onChange }: Props) {
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="bodyStrong" aria-live="polite">
-        {value}
-      </Text>
+      {isEditable ? (
+        <QuantityInput value={value} min={min} max={max} onChange={onChange} />
+      ) : (
+        <Text variant="bodyStrong" aria-live="polite">
+          {value}
+        </Text>
+      )}
       <IconButton
         icon="plus"
         label="Increase quantity"
@@ -32,7 +69,7 @@ export function QuantityStepper({ value, min = 1, max, onChange }: Props) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, typography }) => ({
   stepper: {
     minWidth: 128,
     minHeight: sizes.input,
@@ -41,5 +78,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  input: {
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: typography.bodyStrong.fontFamily,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
   },
 }));

@@ -21,6 +21,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<Fiel
   ref?: Ref<TextInput>;
 }
 
+/** A sheet moves above the keyboard only for its own input component. */
+export function useInputComponent(): typeof TextInput {
+  return useContext(IsInSheetContext)
+    ? (BottomSheetTextInput as unknown as typeof TextInput)
+    : TextInput;
+}
+
 export function TextField({
   label,
   hint,
@@ -35,10 +42,7 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const Input = useInputComponent();
   const counter = characterLimit
     ? `${countCharacters(inputProps.value ?? '')} / ${characterLimit}`
     : undefined;

@@ -1,0 +1,104 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { useConfig } from '../../../data/queries/config';
+import { getDefaultCondition } from '../../../domain/listingForm';
+import {
+  CATEGORIES,
+  type Category,
+  CATEGORY_LABELS,
+  CONDITION_LABELS,
+} from '../../../domain/listings';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { PhotosField } from '../../components/photos/PhotosField';
+import { PrepDateField } from '../../components/PrepDateField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { FormTextField } from '../../components/TextField';
+import type { FieldsProps } from './useListingForm';
+
+function ListingPhotosField({ form: { control } }: FieldsProps) {
+  const { field, fieldState } = useController({ control, name: 'photos' });
+  return (
+    <PhotosField
+      photos={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      maxCount={useConfig().limits.maxListingPhotoCount}
+      subject="your item"
+      hasCover
+    />
+  );
+}
+
+function CategoryField({ form }: FieldsProps) {
+  const { field, fieldState } = useController({ control: form.control, name: 'category' });
+
+  function selectCategory(category: Category) {
+    field.onChange(category);
+    const condition = getDefaultCondition(category);
+    if (condition && !form.getValues('condition')) {
+      form.setValue('condition', condition, { shouldValidate: true });
+    }
+  }
+
+  return (
+    <Field label="Category" error={fieldState.error?.message}>
+      <ChipGroup>
+        {CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            label={CATEGORY_LABELS[category]}
+            isSelected={category === field.value}
+            onPress={() => selectCategory(category)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
+  );
+}
+
+function FoodDateField({ form: { control } }: FieldsProps) {
+  const category = useWatch({ control, name: 'category' });
+  const { field, fieldState } = useController({ control, name: 'prepDate' });
+  return category === 'food' ? (
+    <PrepDateField
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  ) : null;
+}
+
+function ConditionField({ form: { control } }: FieldsProps) {
+  const { field, fieldState } = useController({ control, name: 'condition' });
+  return (
+    <Field label="Condition" error={fieldState.error?.message}>
+      <SegmentedControl
+        role="radio"
+        options={CONDITION_LABELS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
+
+/** The fields that say what the item is. Each subscribes to its own value only. */
+export function ItemFields({ form }: FieldsProps) {
+  return (
+    <>
+      <ListingPhotosField form={form} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="What are you selling?"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <CategoryField form={form} />
+      <FoodDateField form={form} />
+      <ConditionField form={form} />
+    </>
+  );
+}
