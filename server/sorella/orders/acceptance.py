@@ -3,17 +3,21 @@
 from sorella.accounts.models import User
 from sorella.audit.entries import MANAGED_SHOP_ACTION_PREFIX, record_audit_entry
 from sorella.context import Context
-from sorella.core.errors import ConflictError, VerificationRequiredError
+from sorella.core.errors import ConflictError
 from sorella.orders.access import OrderRole, load_order_as, lock_order
 from sorella.orders.booking import BOOKING_RETRY_WINDOW, book_pickup
 from sorella.orders.cancellation import cancel_order
 from sorella.orders.models import CancellationReason, Order, OrderAlertType, OrderState
 from sorella.orders.transitions import OrderEvent, apply_event, can_apply_event
+from sorella.shops.ownership import require_approved_owner, require_shop_access
 
 
 def lock_sale(context: Context, user: User, order_id: str) -> Order:
     order = load_order_as(context, order_id, user, OrderRole.SELLER, OrderRole.MANAGER)
     lock_order(context, order)
+    # The seller can have switched management off before the lock was taken.
+    context.session.refresh(order.shop)
+    require_shop_access(order.shop, user)
     return order
 
 
@@ -31,10 +35,7 @@ def accept_order(context: Context, user: User, order_id: str) -> Order:
         return order
     if order.is_past_deadline(context.get_time()):
         raise ConflictError("order_expired", "The time to accept this order has run out.")
-    if not order.seller.is_approved:
-        if user.id == order.seller_id:
-            raise VerificationRequiredError
-        raise ConflictError("seller_not_verified", "The seller is no longer verified.")
+    require_approved_owner(order.shop, user)
     apply_event(context, order, OrderEvent.ACCEPT)
     order.set_alert(OrderAlertType.BOOKING_FAILED, order.updated_at + BOOKING_RETRY_WINDOW)
     audit_managed_action(context, user, order, "accept_order")

@@ -1,6 +1,7 @@
 """Creates an unpaid order from a listing."""
 
 import secrets
+from operator import attrgetter
 
 from sqlalchemy import select
 
@@ -25,6 +26,19 @@ from sorella.orders.transitions import enter_state
 
 # Without the characters that are read as one another: 0 and O, 1, I and L, U and V.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTWXYZ"
+
+get_terms = attrgetter(
+    "title",
+    "description",
+    "category",
+    "condition",
+    "size",
+    "photo_ids",
+    "delivery_address",
+    "pickup_address",
+    "quantity",
+    "total_minor",
+)
 
 
 def check_purchase(context: Context, buyer: User, seller: User, listing: Listing) -> None:
@@ -90,6 +104,8 @@ def create_order(
         total_minor=total_minor,
         created_at=context.get_time(),
     )
+    if unpaid_order := find_equivalent_unpaid_order(context, order):
+        return unpaid_order
     enter_state(context, order, OrderState.PENDING_PAYMENT)
     session.add(order)
     set_photo_references(context, order.id, order.photo_ids)
@@ -111,6 +127,21 @@ def find_repeated_order(
             "idempotency_key_reused", "Your order has changed. Go back and check out again."
         )
     return order
+
+
+def find_equivalent_unpaid_order(context: Context, new_order: Order) -> Order | None:
+    """Return the buyer's payable order on the same terms, so that she cannot pay for both."""
+    unpaid_orders = context.session.scalars(
+        select(Order).where(
+            Order.listing_id == new_order.listing_id,
+            Order.state == OrderState.PENDING_PAYMENT,
+            Order.buyer_id == new_order.buyer_id,
+            Order.deadline_at > context.get_time(),
+        )
+    )
+    return next(
+        (order for order in unpaid_orders if get_terms(order) == get_terms(new_order)), None
+    )
 
 
 def generate_reference_code(context: Context) -> str:

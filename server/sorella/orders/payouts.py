@@ -6,8 +6,7 @@ from sqlalchemy import select, update
 
 from sorella.accounts.models import User
 from sorella.context import Context
-from sorella.core.database import lock_entity
-from sorella.core.errors import ConflictError, InvalidFieldsError, UnauthorizedError
+from sorella.core.errors import ConflictError, InvalidFieldsError
 from sorella.core.timeouts import call_with_timeout
 from sorella.orders.models import (
     UNSENT_PAYOUT_STATUSES,
@@ -23,6 +22,7 @@ from sorella.payments.gateway import BankAccount, Refusal, Transfer
 from sorella.payments.models import OperationType, PaymentAttempt
 from sorella.payments.requests import PayoutRequest
 from sorella.shops.models import Shop
+from sorella.shops.ownership import ensure_shop
 
 
 class PayoutOperation(OrderOperation):
@@ -93,9 +93,6 @@ class PayoutOperation(OrderOperation):
 def set_payout_account(context: Context, seller: User, bank_account: BankAccount) -> None:
     """Register `bank_account`, and reschedule the payouts that were waiting for one."""
     session = context.session
-    shop = session.scalar(select(Shop).where(Shop.owner_id == seller.id))
-    if shop is None:
-        raise ConflictError("shop_missing", "List your first item, then add a payout account.")
     # Frees the database connection for the duration of the call.
     session.commit()
     account = call_with_timeout(
@@ -105,10 +102,8 @@ def set_payout_account(context: Context, seller: User, bank_account: BankAccount
     if isinstance(account, Refusal):
         raise InvalidFieldsError({"accountNumber": account.reason})
 
-    # This lock excludes every `lock_order` on her orders.
-    lock_entity(session, seller)
-    if seller.deleted_at:
-        raise UnauthorizedError
+    # It locks the seller, which excludes every `lock_order` on her orders.
+    shop = ensure_shop(context, seller)
     shop.payout_account_ref = account.reference
     shop.payout_account_last_four = account.last_four_digits
     session.execute(

@@ -5,21 +5,11 @@ from sqlalchemy.orm import joinedload
 
 from sorella.accounts.models import User
 from sorella.context import Context
-from sorella.core.errors import NotFoundError
 from sorella.core.pagination import fetch_page
 from sorella.orders.models import Order, OrderSection
 from sorella.orders.schemas import OrderListQuery, OrderPage
 from sorella.orders.serialization import build_order_summary
-from sorella.shops.models import Shop
-
-
-def get_seller_id(context: Context, user: User, shop_id: str | None) -> str:
-    if shop_id is None:
-        return user.id
-    shop = context.session.get(Shop, shop_id)
-    if shop is None or not (shop.owner_id == user.id or shop.is_managed_by(user)):
-        raise NotFoundError
-    return shop.owner_id
+from sorella.shops.ownership import get_accessible_shop
 
 
 def list_orders(context: Context, user: User, query: OrderListQuery) -> OrderPage:
@@ -34,7 +24,9 @@ def list_orders(context: Context, user: User, query: OrderListQuery) -> OrderPag
     if is_buying:
         statement = statement.where(Order.buyer_id == user.id)
     else:
-        seller_id = get_seller_id(context, user, query.shop_id)
+        seller_id = (
+            get_accessible_shop(context, user, query.shop_id).owner_id if query.shop_id else user.id
+        )
         statement = statement.where(Order.seller_id == seller_id, Order.seller_section.is_not(None))
     section = Order.buyer_section if is_buying else Order.seller_section
     page = fetch_page(context.session, statement, query, [section, Order.created_at, Order.id])

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from sorella.accounts.models import Address
 from sorella.core.database import generate_id
+from sorella.listings.models import Listing
 from sorella.orders import checkout
 from sorella.orders.acceptance import accept_order, decline_order
 from sorella.orders.charges import pay_order
@@ -100,3 +101,13 @@ def list_applied_amounts(context, operation_type):
     """Return the amounts that the fake gateway moved, according to its own records."""
     calls = list_gateway_calls(context, operation_type)
     return [call.amount_minor for call in calls if call.is_applied]
+
+
+def get_listing(context, order):
+    return context.session.get_one(Listing, order.listing_id)
+
+
+def list_mail_subjects(context, user):
+    """Return the subjects of the mail sent to `user`, without the order's reference code."""
+    sent_mail = context.services.mail_sender.list_mail()
+    return [mail.subject.split(" (")[0] for mail in sent_mail if mail.recipient == user.email]
