@@ -7,6 +7,7 @@ import { App } from '../../src/App';
 import { blockRequestsWhileOffline } from './fakes/connectivity';
 import { createFakeDeviceServices } from './fakes/services';
 import { options } from './options';
+import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 
 // The bottom sheet calls this method, which react-native-web knows by its older name.
@@ -18,7 +19,10 @@ blockRequestsWhileOffline();
 const services = await createFakeDeviceServices();
 
 createRoot(document.getElementById('root')!).render(
-  <PhoneFrame>
-    <App services={services} {...options} />
-  </PhoneFrame>,
+  <>
+    <PhoneFrame>
+      <App services={services} {...options} />
+    </PhoneFrame>
+    <ControlPanel services={services} />
+  </>,
 );

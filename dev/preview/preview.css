@@ -106,7 +106,4 @@ body {
     border-radius: 0;
     box-shadow: none;
   }
-  #root > aside {
-    display: none;
-  }
 }

@@ -3,7 +3,7 @@
 from flask import Flask
 from flask_cors import CORS
 
-from dev import provider_routes, routes
+from dev import panel_routes, provider_routes, routes
 from dev.fakes.services import create_fake_services
 from dev.settings import create_dev_settings, get_database_url, get_state_directory
 from sorella.app import create_app
@@ -20,5 +20,6 @@ def create_dev_app() -> Flask:
     app = create_app(settings, services)
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(provider_routes.blueprint)
+    app.register_blueprint(panel_routes.blueprint)
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], max_age=3600)
     return app

@@ -3,7 +3,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { DeviceServices } from '../services/DeviceServices';
 
-const USER_ID_STORAGE_KEY = 'session:user-id';
+export const USER_ID_STORAGE_KEY = 'session:user-id';
 
 export interface Session {
   token: string;
