@@ -1,7 +1,12 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useListingQuery } from '../../../data/queries/listings';
+import { QueryScreen } from '../../components/QueryScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { CheckoutForm } from './CheckoutForm';
 
-// UNBUILT_SCREEN
-export function CheckoutScreen() {
-  return <Screen header={<Header title="Checkout" />} />;
+export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
+  return (
+    <QueryScreen query={useListingQuery(route.params.listingId)} title="Checkout">
+      {listing => <CheckoutForm listing={listing} navigation={navigation} />}
+    </QueryScreen>
+  );
 }

@@ -1,0 +1,75 @@
+import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+
+import type { usePaymentMethodQuery } from '../../../data/queries/orders';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useShowToast } from '../../components/Toast';
+import { sizes, spacing, useTheme } from '../../theme';
+
+interface Props {
+  query: ReturnType<typeof usePaymentMethodQuery>;
+  isDisabled: boolean;
+}
+
+/** The card on file. It is changed on the provider's own page, so its number never reaches us. */
+export function PaymentMethodRow({ query, isDisabled }: Props) {
+  const { colors } = useTheme();
+  const showToast = useShowToast();
+  const method = query.data;
+
+  function openProviderPage(url: string) {
+    Linking.openURL(url).catch(() => showToast('We couldn’t open the payment provider’s page.'));
+  }
+
+  function renderRow() {
+    if (method) {
+      const actionLabel = method.label ? 'Change' : 'Add';
+      return (
+        <ListRow
+          icon="credit-card"
+          label={method.label ?? 'No payment method yet'}
+          description={method.label ? undefined : 'Add one to pay.'}
+          trailing={
+            <Button
+              label={actionLabel}
+              accessibilityLabel={`${actionLabel} payment method`}
+              variant="text"
+              size="compact"
+              isDisabled={isDisabled}
+              onPress={() => openProviderPage(method.managementUrl)}
+              style={styles.action}
+            />
+          }
+        />
+      );
+    }
+    if (query.isError || query.isPaused) {
+      return (
+        <ListRow
+          icon="refresh-cw"
+          label="We couldn’t load your payment method"
+          description="Tap to try again."
+          hasChevron={false}
+          onPress={query.refetch}
+        />
+      );
+    }
+    return (
+      <ListRow
+        icon="credit-card"
+        label="Payment method"
+        trailing={
+          <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />
+        }
+      />
+    );
+  }
+
+  return <RowGroup isOutlined>{renderRow()}</RowGroup>;
+}
+
+const styles = StyleSheet.create({
+  action: { marginRight: -spacing.md, paddingHorizontal: spacing.md },
+  spinner: { height: sizes.touchTarget },
+});
