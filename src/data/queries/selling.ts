@@ -72,3 +72,12 @@ export function usePriceDecisionMutation() {
     }),
   );
 }
+
+export function useDeleteListingMutation(listingId: string) {
+  const api = useApi();
+  const invalidateResources = useInvalidateResources();
+  return useMutation({
+    mutationFn: () => api.DELETE('/listings/{listing_id}', buildListingParams(listingId)),
+    onSuccess: () => invalidateResources('listings', 'shops', 'badges'),
+  });
+}

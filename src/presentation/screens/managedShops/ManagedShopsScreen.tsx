@@ -1,7 +1,56 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-// UNBUILT_SCREEN
+import { useManagedShopsQuery } from '../../../data/queries/managedShops';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
+import { ScreenFrame } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { spacing } from '../../theme';
+import { ActiveShopCard, RequestCard } from './ShopCards';
+
+const SECTION_LABELS = { requested: 'Requests', active: 'Managed' };
+
 export function ManagedShopsScreen() {
-  return <Screen header={<Header title="ManagedShops" />} />;
+  const [section, setSection] = useState<keyof typeof SECTION_LABELS>('requested');
+  const emptyState =
+    section === 'requested' ? (
+      <EmptyState
+        icon="check"
+        tone="success"
+        title="No requests waiting"
+        message="Sellers ask for a managed shop from My shop."
+        action={{ label: 'See managed shops', onPress: () => setSection('active') }}
+      />
+    ) : (
+      <EmptyState
+        icon="store"
+        title="No managed shops yet"
+        message="A shop appears here once its request is approved."
+      />
+    );
+  return (
+    <ScreenFrame header={<Header title="Managed shops" />} background="grouped">
+      <View style={styles.sections}>
+        <SegmentedControl options={SECTION_LABELS} value={section} onChange={setSection} />
+      </View>
+      <PagedList
+        key={section}
+        query={useManagedShopsQuery(section)}
+        emptyState={emptyState}
+        renderItem={({ item }) =>
+          section === 'requested' ? (
+            <RequestCard key={item.id} shop={item} />
+          ) : (
+            <ActiveShopCard shop={item} />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

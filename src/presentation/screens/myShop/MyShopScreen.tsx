@@ -1,7 +1,97 @@
+import { useManagedShopQuery } from '../../../data/queries/managedShops';
+import { useMyShopQuery } from '../../../data/queries/myShop';
+import { RowGroup } from '../../components/Card';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { ListRow } from '../../components/ListRow';
+import { ManagingBar } from '../../components/ManagingBar';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ScreenFrame } from '../../components/Screen';
+import { RowsSkeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/routes';
+import { EarningsCard, EarningsSkeleton } from './EarningsCard';
+import { InventoryList } from './InventoryList';
+import { ManagementRow } from './ManagementRow';
+import { PayoutPrompt } from './PayoutPrompt';
+import { PriceProposals } from './PriceProposals';
+import { RenameShopButton } from './RenameShopButton';
 
-// UNBUILT_SCREEN
-export function MyShopScreen() {
-  return <Screen header={<Header title="MyShop" />} />;
+type Props = Pick<ScreenProps<'MyShop'>, 'navigation'>;
+
+function OwnShop({ navigation }: Props) {
+  const skeleton = (
+    <>
+      <EarningsSkeleton />
+      <RowsSkeleton rowCount={4} />
+    </>
+  );
+  return (
+    <QueryScreen query={useMyShopQuery()} title="My shop" skeleton={skeleton}>
+      {shop => (
+        <ScreenFrame
+          background="grouped"
+          header={<Header title="My shop" trailing={<RenameShopButton name={shop.name} />} />}
+        >
+          <InventoryList shopId={shop.id} listingCounts={shop.listingCounts} isOwner>
+            <EarningsCard shopName={shop.name} />
+            <PayoutPrompt />
+            {shop.id && shop.priceProposalCount > 0 && (
+              <PriceProposals shopId={shop.id} totalCount={shop.priceProposalCount} />
+            )}
+            <RowGroup>
+              <ListRow
+                icon="landmark"
+                label="Payout account"
+                value={shop.payoutAccountLastFour ? `•••• ${shop.payoutAccountLastFour}` : 'Add'}
+                onPress={() => navigation.navigate('PayoutAccount')}
+              />
+              <ManagementRow managedStatus={shop.managedStatus} />
+            </RowGroup>
+          </InventoryList>
+        </ScreenFrame>
+      )}
+    </QueryScreen>
+  );
+}
+
+function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
+  return (
+    <QueryScreen
+      query={useManagedShopQuery(shopId)}
+      title="Managed shop"
+      skeleton={<RowsSkeleton />}
+    >
+      {shop => (
+        <ScreenFrame background="grouped" header={<Header title="Managed shop" />}>
+          <ManagingBar shopName={shop.name} />
+          <InventoryList shopId={shopId} listingCounts={shop.listingCounts} isOwner={false}>
+            <RowGroup>
+              <ListRow
+                icon="package"
+                label="Orders"
+                onPress={() =>
+                  navigation.navigate('ManagedOrders', { shopId, shopName: shop.name })
+                }
+              />
+              {shop.priceProposalCount > 0 && (
+                <ListRow
+                  icon="clock"
+                  label="Prices awaiting the seller"
+                  value={String(shop.priceProposalCount)}
+                />
+              )}
+            </RowGroup>
+          </InventoryList>
+        </ScreenFrame>
+      )}
+    </QueryScreen>
+  );
+}
+
+export function MyShopScreen({ navigation, route }: ScreenProps<'MyShop'>) {
+  const shopId = route.params?.shopId;
+  return shopId ? (
+    <ManagedShop navigation={navigation} shopId={shopId} />
+  ) : (
+    <OwnShop navigation={navigation} />
+  );
 }

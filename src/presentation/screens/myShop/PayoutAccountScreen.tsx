@@ -1,7 +1,127 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
-// UNBUILT_SCREEN
-export function PayoutAccountScreen() {
-  return <Screen header={<Header title="PayoutAccount" />} />;
+import { useIsOnline } from '../../../data/api/connection';
+import { useConfig } from '../../../data/queries/config';
+import { useEarningsQuery, usePayoutAccountMutation } from '../../../data/queries/earnings';
+import { useMe } from '../../../data/queries/me';
+import { createPayoutAccountSchema, type PayoutAccountValues } from '../../../domain/payoutAccount';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Header } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { OfflineHint } from '../../components/Offline';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { FormTextField } from '../../components/TextField';
+import { useShowToast } from '../../components/Toast';
+import { showFieldErrors } from '../../hooks/formErrors';
+import type { ScreenProps } from '../../navigation/routes';
+
+// An IBAN or a BIC has letters, so these fields cannot use the number pad.
+const IDENTIFIER_INPUT = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>) {
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const lastFour = useEarningsQuery().data?.payoutAccountLastFour;
+  const { mutateAsync: savePayoutAccount } = usePayoutAccountMutation();
+  const [formError, setFormError] = useState<unknown>(null);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const form = useForm({
+    defaultValues: { holderName: useMe().displayName ?? '', accountNumber: '', bankCode: '' },
+    resolver: zodResolver(createPayoutAccountSchema(useConfig().limits)),
+  });
+  const { isDirty, isSubmitting, submitCount } = form.formState;
+
+  // Bank details are never kept as a draft, so leaving asks first.
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setLeaveAction(data.action));
+
+  async function saveAccount(values: PayoutAccountValues) {
+    setFormError(null);
+    try {
+      await savePayoutAccount(values);
+      showToast('Payout account saved.');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      setFormError(showFieldErrors(form, error) ? null : error);
+    }
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={formError} />
+      <Button
+        label={lastFour ? 'Replace account' : 'Save account'}
+        isBusy={isSubmitting}
+        isDisabled={!isOnline}
+        onPress={form.handleSubmit(saveAccount)}
+      />
+      <OfflineHint />
+    </>
+  );
+  return (
+    <Screen header={<Header title="Payout account" />} footer={footer} submitCount={submitCount}>
+      <Text color="textMuted">
+        We send your earnings to this bank account one day after each order is complete.
+      </Text>
+      {lastFour && (
+        <RowGroup isOutlined>
+          <ListRow icon="landmark" label="Current account" value={`•••• ${lastFour}`} />
+        </RowGroup>
+      )}
+      <FormTextField
+        control={form.control}
+        name="holderName"
+        label="Name on the account"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('accountNumber')}
+      />
+      <FormTextField
+        control={form.control}
+        name="accountNumber"
+        label="Account number or IBAN"
+        {...IDENTIFIER_INPUT}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('bankCode')}
+      />
+      <FormTextField
+        control={form.control}
+        name="bankCode"
+        label="Bank code"
+        hint="Routing number, sort code or BIC, if your bank uses one."
+        {...IDENTIFIER_INPUT}
+        enterKeyHint="done"
+      />
+      <Notice
+        tone="primary"
+        icon="lock"
+        message="Your details go to our payment provider. Sorella keeps only the last four digits."
+      />
+      <ConfirmSheet
+        isOpen={leaveAction !== null}
+        onClose={() => setLeaveAction(null)}
+        icon="landmark"
+        title="Leave without saving?"
+        message="For your safety, bank details aren’t kept as a draft."
+        confirmLabel="Leave"
+        cancelLabel="Keep editing"
+        isAvailableOffline
+        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
+      />
+    </Screen>
+  );
 }

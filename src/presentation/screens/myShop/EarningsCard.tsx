@@ -1,0 +1,95 @@
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../../data/api/connection';
+import { useFormatMoney } from '../../../data/queries/config';
+import { useEarningsQuery } from '../../../data/queries/earnings';
+import { formatDay } from '../../../domain/dates';
+import type { Schemas } from '../../../types/api';
+import { BrandGradient } from '../../components/BrandGradient';
+import { RowGroup } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { radii, spacing, type TextVariant } from '../../theme';
+
+function formatNextPayout(earnings: Schemas['EarningsResponse']): string {
+  if (!earnings.nextPayout) {
+    return earnings.failedPayout ? 'On hold' : 'None due';
+  }
+  if (!earnings.payoutAccountLastFour) {
+    return 'On hold';
+  }
+  const { dueAt } = earnings.nextPayout;
+  return new Date(dueAt) <= new Date() ? 'On its way' : formatDay(dueAt);
+}
+
+function Figure({ label, value, variant }: { label: string; value: string; variant: TextVariant }) {
+  return (
+    <Column accessible style={styles.figure}>
+      <Text variant="small" color="onBrand">
+        {label}
+      </Text>
+      <Text variant={variant} color="onBrand">
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+export function EarningsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={176} radius={radii.sheet} />
+    </Skeleton>
+  );
+}
+
+export function EarningsCard({ shopName }: { shopName: string | null }) {
+  const query = useEarningsQuery();
+  const formatMoney = useFormatMoney();
+  const isOnline = useIsOnline();
+  const earnings = query.data;
+  useRefetchOnFocus(query);
+  if (!earnings) {
+    return query.isError || query.isPaused ? (
+      <RowGroup>
+        <ListRow
+          icon="cloud-alert"
+          label="We couldn’t load your earnings"
+          value={isOnline ? 'Retry' : undefined}
+          onPress={isOnline ? query.refetch : undefined}
+        />
+      </RowGroup>
+    ) : (
+      <EarningsSkeleton />
+    );
+  }
+  return (
+    <BrandGradient style={styles.card}>
+      {shopName && (
+        <Row gap="sm">
+          <Icon name="store" size={16} color="onBrand" />
+          <Text variant="bodyStrong" color="onBrand" style={styles.name}>
+            {shopName}
+          </Text>
+        </Row>
+      )}
+      <Row>
+        <Figure label="Total earnings" value={formatMoney(earnings.totalMinor)} variant="display" />
+      </Row>
+      <Row gap="md" align="flex-start" isWrapping>
+        <Figure label="Pending" value={formatMoney(earnings.pendingMinor)} variant="heading" />
+        <Figure label="Next payout" value={formatNextPayout(earnings)} variant="heading" />
+      </Row>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: 18, borderRadius: radii.sheet },
+  name: { flexShrink: 1 },
+  figure: { flexGrow: 1, minWidth: 110 },
+});
