@@ -1,7 +1,84 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-// UNBUILT_SCREEN
+import { useClaimQueueQuery } from '../../../data/queries/claims';
+import { useConfig } from '../../../data/queries/config';
+import { RowGroup } from '../../components/Card';
+import { ClaimRow } from '../../components/claims/ClaimRow';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { PagedList } from '../../components/PagedList';
+import { ScreenFrame } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Column } from '../../components/Stack';
+import { TextField } from '../../components/TextField';
+import { spacing } from '../../theme';
+
+const STATUS_LABELS = { open: 'Open', decided: 'Decided' };
+
+const EMPTY_STATES = {
+  open: {
+    icon: 'shield-check',
+    tone: 'success',
+    title: 'No open claims',
+    message: 'New claims appear here, oldest first.',
+  },
+  decided: {
+    icon: 'archive',
+    title: 'No decided claims',
+    message: 'Refunded and rejected claims appear here, newest first.',
+  },
+} as const;
+
 export function ClaimQueueScreen() {
-  return <Screen header={<Header title="ClaimQueue" />} />;
+  const { limits } = useConfig();
+  const [status, setStatus] = useState<keyof typeof STATUS_LABELS>('open');
+  const [searchText, setSearchText] = useState('');
+  const reference = searchText.trim();
+  const query = useClaimQueueQuery(reference ? { status, q: reference } : { status });
+
+  return (
+    <ScreenFrame header={<Header title="Claims" />} background="grouped">
+      <Column gap="md" style={styles.filters}>
+        <SegmentedControl options={STATUS_LABELS} value={status} onChange={setStatus} />
+        <TextField
+          label="Order reference"
+          placeholder="Find a claim"
+          leading={<Icon name="search" size={18} color="textMuted" />}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={limits.maxSearchLength}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Column>
+      <PagedList
+        key={status}
+        query={query}
+        renderItem={({ item }) => (
+          <RowGroup>
+            <ClaimRow claim={item} />
+          </RowGroup>
+        )}
+        emptyState={
+          reference ? (
+            <EmptyState
+              icon="search-x"
+              title="Nothing found"
+              message={`No ${status} claim has this order reference.`}
+              action={{ label: 'Clear search', onPress: () => setSearchText('') }}
+            />
+          ) : (
+            <EmptyState {...EMPTY_STATES[status]} />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

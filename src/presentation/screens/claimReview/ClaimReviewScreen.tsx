@@ -1,7 +1,120 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
 
-// UNBUILT_SCREEN
-export function ClaimReviewScreen() {
-  return <Screen header={<Header title="ClaimReview" />} />;
+import { useClaimReviewQuery } from '../../../data/queries/claims';
+import { useFormatMoney } from '../../../data/queries/config';
+import { useMe } from '../../../data/queries/me';
+import { type ClaimHistory, type ClaimReview, formatOtherClaims } from '../../../domain/claims';
+import { formatDayAndTime } from '../../../domain/dates';
+import { ORDER_STATE_LABELS } from '../../../domain/orders';
+import { formatCount } from '../../../domain/text';
+import { Card, Divider, RowGroup } from '../../components/Card';
+import { REASON_WORDING } from '../../components/claims/reasons';
+import { StatementCard } from '../../components/claims/StatementCard';
+import { DetailRow } from '../../components/DetailRow';
+import { Header } from '../../components/Header';
+import { ItemRow } from '../../components/ItemRow';
+import { ClaimTranscript } from '../../components/messages/ClaimTranscript';
+import { Notice } from '../../components/Notice';
+import { QueryScreen } from '../../components/QueryScreen';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import type { ScreenProps } from '../../navigation/routes';
+import { DecisionFooter } from './DecisionFooter';
+import { DeliveryNotice } from './DeliveryNotice';
+import { EvidenceComparison } from './EvidenceComparison';
+import { RefundAttempts } from './RefundAttempts';
+import { describeReviewState } from './reviewNotice';
+
+function SellerReply({ review: { reply, status } }: { review: ClaimReview }) {
+  if (!reply) {
+    return (
+      <Card title="Seller’s reply">
+        <Text color="textMuted">{status === 'open' ? 'No reply yet.' : 'She didn’t reply.'}</Text>
+      </Card>
+    );
+  }
+  return (
+    <StatementCard
+      title={`Seller’s reply · ${formatDayAndTime(reply.createdAt)}`}
+      statement={reply}
+      photoLabel="Seller’s photo"
+    />
+  );
+}
+
+function HistoryRow({ label, noun, history }: { label: string; noun: string; history: ClaimHistory }) {
+  return (
+    <DetailRow
+      label={`${label} · ${history.name}`}
+      value={`${formatCount(history.orderCount, noun)} · ${formatOtherClaims(history)}`}
+    />
+  );
+}
+
+function OrderProgress({ review }: { review: ClaimReview }) {
+  return (
+    <Card title="Order timeline">
+      <Timeline
+        steps={review.orderTimeline.map(({ state, at }) => ({
+          label: ORDER_STATE_LABELS[state],
+          time: formatDayAndTime(at),
+          status: 'done',
+        }))}
+      />
+      {review.trackingNo ? (
+        <>
+          <Divider />
+          <DetailRow label="Tracking number" value={review.trackingNo} />
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+function LoadedReview({ review, onRefresh }: { review: ClaimReview; onRefresh(): Promise<unknown> }) {
+  const formatMoney = useFormatMoney();
+  const notice = describeReviewState(review, useMe().id);
+  const { order, buyerHistory, sellerHistory } = review;
+  const total = formatMoney(order.totalMinor);
+  return (
+    <Screen
+      header={<Header title={`Claim · ${REASON_WORDING[review.reason].label}`} />}
+      background="grouped"
+      onRefresh={onRefresh}
+      footer={<DecisionFooter review={review} />}
+    >
+      {notice && <Notice {...notice} />}
+      {review.allowedActions.includes('mark_delivered') && <DeliveryNotice review={review} />}
+      <RowGroup>
+        <ItemRow
+          photoUrl={order.thumbnailUrl}
+          title={order.title}
+          subtitle={`Order ${order.referenceCode} · ${formatCount(order.quantity, 'item')} · ${total}`}
+        />
+      </RowGroup>
+      <EvidenceComparison review={review} />
+      <SellerReply review={review} />
+      {buyerHistory && sellerHistory && (
+        <>
+          <Card title="History">
+            <HistoryRow label="Buyer" noun="order" history={buyerHistory} />
+            <HistoryRow label="Seller" noun="sale" history={sellerHistory} />
+          </Card>
+          <ClaimTranscript claimId={review.id} />
+        </>
+      )}
+      {review.refundAttempts.length > 0 && <RefundAttempts review={review} />}
+      <OrderProgress review={review} />
+    </Screen>
+  );
+}
+
+export function ClaimReviewScreen({ route }: ScreenProps<'ClaimReview'>) {
+  const query = useClaimReviewQuery(route.params.claimId, { isPolling: useIsFocused() });
+  return (
+    <QueryScreen query={query} title="Claim">
+      {review => <LoadedReview key={review.id} review={review} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { CLAIM_REASONS } from '../../../domain/claimForm';
 import { Card, RowGroup } from '../../components/Card';
+import { REASON_WORDING } from '../../components/claims/reasons';
 import { Header } from '../../components/Header';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
@@ -12,7 +13,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column, Row } from '../../components/Stack';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
-import { REASON_WORDING } from './reasons';
 
 interface Guide {
   steps: { icon: IconName; title: string; message: string }[];

@@ -1,7 +1,93 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
 
-// UNBUILT_SCREEN
-export function ClaimDetailScreen() {
-  return <Screen header={<Header title="ClaimDetail" />} />;
+import { useClaimQuery } from '../../../data/queries/claims';
+import { useFormatMoney } from '../../../data/queries/config';
+import type { Claim } from '../../../domain/claims';
+import { Button } from '../../components/Button';
+import { Card, RowGroup } from '../../components/Card';
+import { REASON_WORDING } from '../../components/claims/reasons';
+import { StatementCard } from '../../components/claims/StatementCard';
+import { Header } from '../../components/Header';
+import { ItemRow } from '../../components/ItemRow';
+import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryScreen';
+import { Screen } from '../../components/Screen';
+import { StatusHero } from '../../components/StatusHero';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import type { ScreenProps } from '../../navigation/routes';
+import { ClaimAmounts } from './ClaimAmounts';
+import { describeClaimStatus, listClaimSteps } from './claimProgress';
+
+function Statements({ claim }: { claim: Claim }) {
+  const isBuyer = claim.role === 'buyer';
+  const buyerPossessive = isBuyer ? 'Your' : 'Buyer’s';
+  const sellerPossessive = isBuyer ? 'Seller’s' : 'Your';
+  return (
+    <>
+      <StatementCard
+        title={`${buyerPossessive} report · ${REASON_WORDING[claim.reason].label}`}
+        statement={claim}
+        photoLabel={`${buyerPossessive} photo`}
+      />
+      {claim.reply && (
+        <StatementCard
+          title={`${sellerPossessive} reply`}
+          statement={claim.reply}
+          photoLabel={`${sellerPossessive} photo`}
+        />
+      )}
+    </>
+  );
+}
+
+export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetail'>) {
+  const { claimId } = route.params;
+  const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
+  const formatMoney = useFormatMoney();
+  return (
+    <QueryScreen query={query} title="Claim">
+      {claim => (
+        <Screen
+          header={<Header title={claim.role === 'buyer' ? 'Your claim' : 'Buyer’s claim'} />}
+          background="grouped"
+          onRefresh={query.refetch}
+          footer={
+            claim.allowedActions.includes('reply') && (
+              <Button label="Reply" onPress={() => navigation.navigate('ClaimReply', { claimId })} />
+            )
+          }
+        >
+          <StatusHero {...describeClaimStatus(claim, formatMoney)} />
+          {claim.rejectReason ? (
+            <Card title="Our team’s reason">
+              <Text selectable>{claim.rejectReason}</Text>
+            </Card>
+          ) : null}
+          {claim.role === 'seller' && <Statements claim={claim} />}
+          <Card>
+            <Timeline steps={listClaimSteps(claim)} />
+          </Card>
+          <ClaimAmounts claim={claim} />
+          {claim.role === 'buyer' && <Statements claim={claim} />}
+          <RowGroup>
+            <ItemRow
+              photoUrl={claim.order.thumbnailUrl}
+              title={claim.order.title}
+              subtitle={`Order ${claim.order.referenceCode}`}
+              onPress={() =>
+                navigation.navigate('OrderDetail', { orderId: claim.orderId }, { pop: true })
+              }
+            />
+            <ListRow
+              icon="shield-check"
+              label="How buyer protection works"
+              onPress={() => navigation.navigate('BuyerProtection')}
+            />
+            <ListRow icon="life-buoy" label="Get help" onPress={() => navigation.navigate('Help')} />
+          </RowGroup>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
 }

@@ -1,7 +1,55 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useOrderQuery } from '../../../data/queries/orders';
+import { QueryScreen } from '../../components/QueryScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { ClaimForm } from './ClaimForm';
+import { ClosedForm } from './ClosedForm';
+import { useStatementDraft } from './useStatementDraft';
 
-// UNBUILT_SCREEN
-export function ClaimFormScreen() {
-  return <Screen header={<Header title="ClaimForm" />} />;
+const TITLE = 'Report a problem';
+
+export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>) {
+  const { orderId } = route.params;
+  const draftKey = `claim:${orderId}`;
+  const { deleteDraft } = useStatementDraft(draftKey);
+
+  function openClaim(claimId: string) {
+    deleteDraft();
+    navigation.replace('ClaimDetail', { claimId });
+  }
+
+  return (
+    <QueryScreen query={useOrderQuery(orderId)} title={TITLE} background="plain">
+      {order => {
+        const { claimId } = order;
+        if (claimId) {
+          return (
+            <ClosedForm
+              headerTitle={TITLE}
+              title="We have your report"
+              message="An order can be reported once. You can follow what happens next."
+              action={{ label: 'View your claim', onPress: () => openClaim(claimId) }}
+            />
+          );
+        }
+        if (!order.allowedActions.includes('open_claim')) {
+          return (
+            <ClosedForm
+              headerTitle={TITLE}
+              title="This order can’t be reported"
+              message="Protection runs from pickup until you confirm the order, or for 3 days after delivery."
+              action={{ label: 'Back to order', onPress: navigation.goBack }}
+            />
+          );
+        }
+        return (
+          <ClaimForm
+            title={TITLE}
+            draftKey={draftKey}
+            order={order}
+            onSent={claim => openClaim(claim.id)}
+          />
+        );
+      }}
+    </QueryScreen>
+  );
 }

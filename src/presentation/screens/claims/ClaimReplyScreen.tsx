@@ -1,7 +1,111 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { Controller, useForm } from 'react-hook-form';
 
-// UNBUILT_SCREEN
-export function ClaimReplyScreen() {
-  return <Screen header={<Header title="ClaimReply" />} />;
+import { useClaimQuery, useReplyToClaimMutation } from '../../../data/queries/claims';
+import { useConfig } from '../../../data/queries/config';
+import { createReplySchema, type StatementValues } from '../../../domain/claimForm';
+import type { Claim } from '../../../domain/claims';
+import { REASON_WORDING } from '../../components/claims/reasons';
+import { StatementCard } from '../../components/claims/StatementCard';
+import { PhotosField } from '../../components/photos/PhotosField';
+import { QueryScreen } from '../../components/QueryScreen';
+import { Screen } from '../../components/Screen';
+import { FormTextField } from '../../components/TextField';
+import type { ScreenProps } from '../../navigation/routes';
+import { ClosedForm } from './ClosedForm';
+import { DraftHeader } from './DraftHeader';
+import { SubmitFooter } from './SubmitFooter';
+import { useDraftAutosave, useStatementDraft } from './useStatementDraft';
+import { useStatementSubmit } from './useStatementSubmit';
+
+const TITLE = 'Reply to the claim';
+const EMPTY_REPLY: StatementValues = { text: '', photos: [] };
+
+interface FormProps {
+  claim: Claim;
+  draftKey: string;
+  onSent(): void;
+}
+
+function ReplyForm({ claim, draftKey, onSent }: FormProps) {
+  const { limits } = useConfig();
+  const { mutateAsync: sendStatement } = useReplyToClaimMutation(claim.id);
+  const { getDraft } = useStatementDraft(draftKey);
+  const form = useForm({
+    resolver: zodResolver(createReplySchema(limits)),
+    defaultValues: getDraft() ?? EMPTY_REPLY,
+  });
+  useDraftAutosave(draftKey, form);
+  const submission = useStatementSubmit(form, { draftKey, sendStatement, onSent });
+
+  return (
+    <Screen
+      header={
+        <DraftHeader title={TITLE} draftKey={draftKey} isSubmitting={submission.isSubmitting} />
+      }
+      submitCount={form.formState.submitCount}
+      footer={<SubmitFooter label="Send reply" {...submission} />}
+    >
+      <StatementCard
+        title={`Buyer’s report · ${REASON_WORDING[claim.reason].label}`}
+        statement={claim}
+        photoLabel="Buyer’s photo"
+        isOutlined
+      />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Your reply"
+        placeholder="How was the item when you packed it?"
+        hint="You can reply once. The buyer and our team will see it."
+        multiline
+        characterLimit={limits.maxClaimTextLength}
+      />
+      <Controller
+        control={form.control}
+        name="photos"
+        render={({ field, fieldState }) => (
+          <PhotosField
+            label="Photos (optional)"
+            subject="the item"
+            hint="Photos from before pickup help most: the item, and how you packed it."
+            error={fieldState.error?.message}
+            maxCount={limits.maxClaimPhotoCount}
+            photos={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'>) {
+  const { claimId } = route.params;
+  const draftKey = `claim-reply:${claimId}`;
+  const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
+  const { deleteDraft } = useStatementDraft(draftKey);
+
+  function returnToClaim() {
+    deleteDraft();
+    navigation.popTo('ClaimDetail', { claimId });
+  }
+
+  return (
+    <QueryScreen query={query} title={TITLE} background="plain">
+      {claim =>
+        claim.allowedActions.includes('reply') ? (
+          <ReplyForm claim={claim} draftKey={draftKey} onSent={returnToClaim} />
+        ) : (
+          <ClosedForm
+            headerTitle={TITLE}
+            title={claim.reply ? 'We have your reply' : 'This claim has been decided'}
+            message={claim.reply ? 'A claim takes one reply.' : 'It no longer takes a reply.'}
+            action={{ label: 'View the claim', onPress: returnToClaim }}
+          />
+        )
+      }
+    </QueryScreen>
+  );
 }

@@ -1,5 +1,5 @@
-import { type Ref, useImperativeHandle, useState } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { type Ref, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -15,10 +15,8 @@ import {
   DOUBLE_TAP_ZOOM_SCALE,
   MAX_ZOOM_SCALE,
 } from '../../../domain/zoom';
-import { Icon } from '../../components/Icon';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { spacing, useTheme } from '../../theme';
+import { Photo } from '../../components/Photo';
+import { createStylesHook, spacing } from '../../theme';
 
 export interface ZoomControls {
   toggleZoom(): void;
@@ -36,8 +34,7 @@ interface Props {
 
 /** A whole photo that zooms by pinch or double tap, and pans while `isZoomed`. */
 export function ZoomablePhoto({ uri, label, width, height, isZoomed, onZoomChange, ref }: Props) {
-  const { colors } = useTheme();
-  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const styles = useStyles();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -94,33 +91,15 @@ export function ZoomablePhoto({ uri, label, width, height, isZoomed, onZoomChang
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={[styles.frame, { width, height }]}>
-        {loadStatus === 'loading' && (
-          <ActivityIndicator aria-label="Loading" color={colors.onBrand} />
-        )}
-        {loadStatus === 'failed' ? (
-          <Column gap="sm" align="center">
-            <Icon name="image-off" size={32} color="onBrand" />
-            <Text color="onBrand" align="center">
-              This photo didn’t load. Close it and open it again.
-            </Text>
-          </Column>
-        ) : (
-          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-            <Image
-              source={{ uri }}
-              alt={label}
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
-              onLoad={() => setLoadStatus('loaded')}
-              onError={() => setLoadStatus('failed')}
-            />
-          </Animated.View>
-        )}
+        <Animated.View style={[styles.content, zoomStyle]}>
+          <Photo uri={uri} label={label} fit="contain" style={styles.content} />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: { overflow: 'hidden' },
+  content: { flex: 1, backgroundColor: colors.viewerBackground },
+}));

@@ -1,5 +1,5 @@
 import type { ClaimReason } from '../../../domain/claimForm';
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../Icon';
 
 interface ReasonWording {
   label: string;

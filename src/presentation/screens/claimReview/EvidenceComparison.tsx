@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { ClaimReview } from '../../../domain/claims';
+import { CONDITION_LABELS } from '../../../domain/listings';
+import { formatCount } from '../../../domain/text';
+import { Card } from '../../components/Card';
+import { ERASED_STATEMENT_TEXT } from '../../components/claims/StatementCard';
+import { Photo } from '../../components/Photo';
+import { Column, Row } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+
+interface SideProps {
+  title: string;
+  photoUrls: string[];
+  text: string | null;
+  /** Shown when `text` is empty. */
+  emptyText: string;
+  details?: string;
+}
+
+function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps) {
+  const navigation = useNavigation();
+  const photoCount = formatCount(photoUrls.length, 'photo');
+  return (
+    <Column gap="sm" flex={useTheme().isLargeText ? undefined : 1}>
+      <Text variant="label" color="textMuted" role="heading">
+        {title}
+      </Text>
+      <Touchable
+        aria-label={`${title}: enlarge ${photoCount}`}
+        disabled={photoUrls.length === 0}
+        onPress={() => navigation.navigate('PhotoViewer', { urls: photoUrls, index: 0 })}
+      >
+        <Photo uri={photoUrls[0]} style={styles.photo} />
+        <View style={styles.count}>
+          <StatusPill tone="overlay" icon="zoom-in" label={photoCount} />
+        </View>
+      </Touchable>
+      {details ? <Text variant="label">{details}</Text> : null}
+      <Text selectable variant="small" color={text ? 'text' : 'textMuted'}>
+        {text ? `“${text}”` : emptyText}
+      </Text>
+    </Column>
+  );
+}
+
+/** The listing as it was sold, beside the buyer's evidence. */
+export function EvidenceComparison({ review }: { review: ClaimReview }) {
+  const { condition, size, description, photoUrls } = review.listing;
+  const Layout = useTheme().isLargeText ? Column : Row;
+  return (
+    <Card>
+      <Layout gap="md" align="stretch">
+        <EvidenceSide
+          title="As listed when sold"
+          photoUrls={photoUrls}
+          details={[CONDITION_LABELS[condition], size && `Size ${size}`].filter(Boolean).join(' · ')}
+          text={description}
+          emptyText="No description."
+        />
+        <EvidenceSide
+          title="Buyer’s report"
+          photoUrls={review.photoUrls}
+          text={review.text}
+          emptyText={ERASED_STATEMENT_TEXT}
+        />
+      </Layout>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: sizes.cardPhotoAspectRatio, borderRadius: radii.thumbnail },
+  count: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

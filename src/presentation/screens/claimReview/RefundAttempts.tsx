@@ -1,0 +1,43 @@
+import type { ClaimReview } from '../../../domain/claims';
+import { formatDayAndTime } from '../../../domain/dates';
+import { Card, Divider } from '../../components/Card';
+import { Column, Row } from '../../components/Stack';
+import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+
+type RefundAttempt = ClaimReview['refundAttempts'][number];
+
+const ATTEMPT_PILLS: Record<RefundAttempt['status'], StatusPillProps> = {
+  pending: { label: 'In progress', tone: 'primary' },
+  unknown: { label: 'No answer', tone: 'warning' },
+  failed: { label: 'Failed', tone: 'danger' },
+  succeeded: { label: 'Confirmed', tone: 'success' },
+};
+
+export function RefundAttempts({ review }: { review: ClaimReview }) {
+  return (
+    <Card title="Refund attempts">
+      <Column role="list" gap="md">
+        {review.refundAttempts.map(attempt => (
+          <Column key={attempt.id} role="listitem" accessible>
+            <Row gap="sm" justify="space-between" isWrapping>
+              <Text variant="bodyStrong">
+                {attempt.staffName} · {formatDayAndTime(attempt.createdAt)}
+              </Text>
+              <StatusPill {...ATTEMPT_PILLS[attempt.status]} />
+            </Row>
+            {attempt.reason ? (
+              <Text variant="small" color="textMuted">
+                {attempt.reason}
+              </Text>
+            ) : null}
+          </Column>
+        ))}
+      </Column>
+      <Divider />
+      <Text selectable variant="small" color="textMuted">
+        Reference for the payment provider: {review.id}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useController, useForm } from 'react-hook-form';
+
+import { useCreateClaimMutation } from '../../../data/queries/claims';
+import { useConfig, useFormatMoney } from '../../../data/queries/config';
+import { CLAIM_REASONS, type ClaimFormValues, createClaimSchema } from '../../../domain/claimForm';
+import type { Claim } from '../../../domain/claims';
+import { createIdempotencyKey } from '../../../domain/idempotency';
+import { REASON_WORDING } from '../../components/claims/reasons';
+import { DetailRow } from '../../components/DetailRow';
+import { Field } from '../../components/Field';
+import { OptionCard } from '../../components/OptionCard';
+import { PhotosField } from '../../components/photos/PhotosField';
+import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { FormTextField } from '../../components/TextField';
+import { DraftHeader } from './DraftHeader';
+import { SubmitFooter } from './SubmitFooter';
+import { useDraftAutosave, useStatementDraft } from './useStatementDraft';
+import { useStatementSubmit } from './useStatementSubmit';
+
+const EMPTY_CLAIM: ClaimFormValues = { reason: null, text: '', photos: [] };
+
+interface Props {
+  title: string;
+  draftKey: string;
+  order: { id: string; totalMinor: number };
+  onSent(claim: Claim): void;
+}
+
+export function ClaimForm({ title, draftKey, order, onSent }: Props) {
+  const { limits } = useConfig();
+  const formatMoney = useFormatMoney();
+  const [idempotencyKey] = useState(createIdempotencyKey);
+  const { mutateAsync: sendStatement } = useCreateClaimMutation(order.id, idempotencyKey);
+  const { getDraft } = useStatementDraft<ClaimFormValues>(draftKey);
+  const form = useForm({
+    resolver: zodResolver(createClaimSchema(limits)),
+    defaultValues: getDraft() ?? EMPTY_CLAIM,
+  });
+  useDraftAutosave(draftKey, form);
+  const submission = useStatementSubmit(form, { draftKey, sendStatement, onSent });
+  const reason = useController({ control: form.control, name: 'reason' });
+  const wording = reason.field.value && REASON_WORDING[reason.field.value];
+
+  return (
+    <Screen
+      header={
+        <DraftHeader title={title} draftKey={draftKey} isSubmitting={submission.isSubmitting} />
+      }
+      submitCount={form.formState.submitCount}
+      footer={
+        <SubmitFooter label="Send report" {...submission}>
+          <DetailRow label="Refund if approved" value={formatMoney(order.totalMinor)} />
+        </SubmitFooter>
+      }
+    >
+      <Field error={reason.fieldState.error?.message}>
+        <Text variant="heading" role="heading">
+          What’s wrong?
+        </Text>
+        <Column role="radiogroup" aria-label="What’s wrong?" gap="sm">
+          {CLAIM_REASONS.map(value => (
+            <OptionCard
+              key={value}
+              label={REASON_WORDING[value].label}
+              description={REASON_WORDING[value].description}
+              icon={REASON_WORDING[value].icon}
+              isSelected={reason.field.value === value}
+              onPress={() => reason.field.onChange(value)}
+            />
+          ))}
+        </Column>
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Tell us what happened"
+        placeholder={wording?.textPlaceholder}
+        hint={`At least ${limits.minClaimTextLength} characters. The seller sees your report too.`}
+        multiline
+        characterLimit={limits.maxClaimTextLength}
+      />
+      <Controller
+        control={form.control}
+        name="photos"
+        render={({ field, fieldState }) => (
+          <PhotosField
+            label="Photos"
+            subject="the problem"
+            hint={wording?.photoHint ?? 'Show the problem up close, and the whole item.'}
+            error={fieldState.error?.message}
+            maxCount={limits.maxClaimPhotoCount}
+            photos={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
