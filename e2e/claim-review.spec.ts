@@ -97,7 +97,11 @@ test('a decision by a colleague replaces the buttons', async ({ api, openApp }) 
   const colleague = await api.createAccount({ role: 'staff', displayName: 'Ines Duarte' });
   const page = await openReview(api, openApp, claim);
   await page.getByRole('button', { name: 'Refund · $55.00' }).click();
-  await api.post(`/claims/${claim.id}/decide`, { decision: 'reject', reason: 'No tear.' }, colleague);
+  await api.post(
+    `/claims/${claim.id}/decide`,
+    { decision: 'reject', reason: 'No tear.' },
+    colleague,
+  );
 
   await page.getByRole('dialog').getByRole('button', { name: 'Refund $55.00' }).click();
 

@@ -10,7 +10,9 @@ test('Acceptance check 8: a claim for damage is refunded in full', async ({ api,
   await buyerPage.getByRole('button', { name: 'Report a problem' }).click();
   await fillClaimForm(buyerPage);
   await buyerPage.getByRole('button', { name: 'Send report' }).click();
-  await expect(buyerPage.getByRole('heading', { name: 'We’re reviewing your claim' })).toBeVisible();
+  await expect(
+    buyerPage.getByRole('heading', { name: 'We’re reviewing your claim' }),
+  ).toBeVisible();
   await expect(buyerPage.getByRole('button', { name: 'Your photo 2 of 2' })).toBeVisible();
   const { state, claimId } = await api.get(`/orders/${order.id}`, buyer);
   expect(state).toBe('disputed');

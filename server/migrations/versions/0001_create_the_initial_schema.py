@@ -623,6 +623,60 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "claims",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("order_id", sa.String(length=36), nullable=False),
+        sa.Column("buyer_id", sa.String(length=36), nullable=False),
+        sa.Column("seller_id", sa.String(length=36), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=100), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "misrepresented",
+                "damaged",
+                "defective",
+                name="claimreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "refunded", "rejected", name="claimstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.String(length=500), nullable=True),
+        sa.Column("decided_by", sa.String(length=36), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("text", sa.String(length=1000), nullable=True),
+        sa.Column("photo_ids", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'open') = (decided_at IS NULL)", name=op.f("ck_claims_decided_at")
+        ),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_claims_buyer_id")),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_claims_decided_by")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_claims_order_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_claims_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claims")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_claims_order_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_claims_buyer_id_status"), "claims", ["buyer_id", "status"], unique=False
+    )
+    op.create_index(op.f("ix_claims_decided_at"), "claims", ["decided_at"], unique=False)
+    op.create_index(
+        op.f("ix_claims_seller_id_status"), "claims", ["seller_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_claims_status_created_at"), "claims", ["status", "created_at"], unique=False
+    )
+    op.create_table(
         "courier_events",
         sa.Column("order_id", sa.String(length=36), nullable=False),
         sa.Column(
@@ -808,4 +862,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_reports_status_created_at"), "reports", ["status", "created_at"], unique=False
+    )
+    op.create_table(
+        "claim_replies",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("claim_id", sa.String(length=36), nullable=False),
+        sa.Column("text", sa.String(length=1000), nullable=True),
+        sa.Column("photo_ids", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["claim_id"], ["claims.id"], name=op.f("fk_claim_replies_claim_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claim_replies")),
+        sa.UniqueConstraint("claim_id", name=op.f("uq_claim_replies_claim_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
     )

@@ -17,7 +17,7 @@ const OPEN_CLAIM_POLL_INTERVAL_MS = 15_000;
 const SIGNED_URL_REFRESH_INTERVAL_MS = 4 * 60_000;
 
 const getClaimQueryKey = (claimId: string) => ['claims', 'detail', claimId];
-const getReviewQueryKey = (claimId: string) => ['claims', 'review', claimId];
+const getReviewQueryKey = (claimId: string) => ['staff', 'claimReview', claimId];
 
 function getPollInterval(claim: Claim | undefined): number {
   return claim?.status === 'open' ? OPEN_CLAIM_POLL_INTERVAL_MS : SIGNED_URL_REFRESH_INTERVAL_MS;
@@ -78,11 +78,11 @@ export function useReplyToClaimMutation(claimId: string) {
 export function useClaimQueueQuery(filter: { status: 'open' | 'decided'; q?: string }) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['claims', 'queue', filter],
-    queryFn: ({ pageParam }) =>
-      api
-        .GET('/staff/claims', { params: { query: { ...filter, cursor: pageParam } } })
-        .then(readData),
+    queryKey: ['staff', 'claims', filter],
+    queryFn: async ({ pageParam }) =>
+      readData(
+        await api.GET('/staff/claims', { params: { query: { ...filter, cursor: pageParam } } }),
+      ),
     ...CURSOR_PAGINATION,
   });
 }
@@ -100,35 +100,17 @@ export function useClaimReviewQuery(claimId: string, { isPolling }: { isPolling:
   });
 }
 
-/** Mutation callbacks of a staff action. A failed refund changes the review too. */
-function useReviewCacheUpdates() {
-  const queryClient = useQueryClient();
-  const invalidateResources = useInvalidateResources();
-  return {
-    onSuccess: (review: ClaimReview) =>
-      queryClient.setQueryData(getReviewQueryKey(review.id), review),
-    onSettled: () => invalidateResources('claims', 'orders', 'staff', 'badges'),
-  };
-}
-
 export function useDecideClaimMutation(claimId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
   return useMutation({
     mutationFn: (body: Schemas['ClaimDecisionRequest']) =>
       api
         .POST('/claims/{claim_id}/decide', { body, params: { path: { claim_id: claimId } } })
         .then(readData),
-    ...useReviewCacheUpdates(),
-  });
-}
-
-export function useMarkClaimDeliveredMutation(claimId: string) {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () =>
-      api
-        .POST('/claims/{claim_id}/mark-delivered', { params: { path: { claim_id: claimId } } })
-        .then(readData),
-    ...useReviewCacheUpdates(),
+    onSuccess: review => queryClient.setQueryData(getReviewQueryKey(claimId), review),
+    // A refund that was refused or timed out changes the review too.
+    onSettled: () => invalidateResources('staff', 'badges'),
   });
 }

@@ -13,7 +13,6 @@ import { StatementCard } from '../../components/claims/StatementCard';
 import { DetailRow } from '../../components/DetailRow';
 import { Header } from '../../components/Header';
 import { ItemRow } from '../../components/ItemRow';
-import { ClaimTranscript } from '../../components/messages/ClaimTranscript';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -43,7 +42,15 @@ function SellerReply({ review: { reply, status } }: { review: ClaimReview }) {
   );
 }
 
-function HistoryRow({ label, noun, history }: { label: string; noun: string; history: ClaimHistory }) {
+function HistoryRow({
+  label,
+  noun,
+  history,
+}: {
+  label: string;
+  noun: string;
+  history: ClaimHistory;
+}) {
   return (
     <DetailRow
       label={`${label} · ${history.name}`}
@@ -72,7 +79,13 @@ function OrderProgress({ review }: { review: ClaimReview }) {
   );
 }
 
-function LoadedReview({ review, onRefresh }: { review: ClaimReview; onRefresh(): Promise<unknown> }) {
+function LoadedReview({
+  review,
+  onRefresh,
+}: {
+  review: ClaimReview;
+  onRefresh(): Promise<unknown>;
+}) {
   const formatMoney = useFormatMoney();
   const notice = describeReviewState(review, useMe().id);
   const { order, buyerHistory, sellerHistory } = review;
@@ -101,7 +114,6 @@ function LoadedReview({ review, onRefresh }: { review: ClaimReview; onRefresh():
             <HistoryRow label="Buyer" noun="order" history={buyerHistory} />
             <HistoryRow label="Seller" noun="sale" history={sellerHistory} />
           </Card>
-          <ClaimTranscript claimId={review.id} />
         </>
       )}
       {review.refundAttempts.length > 0 && <RefundAttempts review={review} />}

@@ -80,7 +80,11 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
         onConfirm={() => submitDecision({ decision: 'refund' })}
       >
         {!review.reply && (
-          <Notice tone="warning" icon="message-circle-off" message="The seller hasn’t replied yet." />
+          <Notice
+            tone="warning"
+            icon="message-circle-off"
+            message="The seller hasn’t replied yet."
+          />
         )}
       </ConfirmSheet>
       <ReasonSheet

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMarkClaimDeliveredMutation } from '../../../data/queries/claims';
+import { useAlertCommandMutation } from '../../../data/queries/orderAlerts';
 import type { ClaimReview } from '../../../domain/claims';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -10,8 +10,16 @@ import { spacing } from '../../theme';
 
 /** Offers to record a delivery that the courier has not reported. */
 export function DeliveryNotice({ review }: { review: ClaimReview }) {
-  const mutation = useMarkClaimDeliveredMutation(review.id);
+  const mutation = useAlertCommandMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function markDelivered() {
+    mutation.mutate(
+      { orderId: review.orderId, command: 'mark_delivered' },
+      { onSuccess: () => setIsConfirming(false) },
+    );
+  }
+
   return (
     <Notice
       tone="warning"
@@ -32,7 +40,7 @@ export function DeliveryNotice({ review }: { review: ClaimReview }) {
         title={`Mark “${review.order.title}” delivered?`}
         message="Do this only if the buyer’s photos or the courier show that it arrived. The claim stays open."
         confirmLabel="Mark delivered"
-        onConfirm={() => mutation.mutate()}
+        onConfirm={markDelivered}
         isBusy={mutation.isPending}
         error={mutation.error}
       />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClaimReview } from '../../../domain/claims';
-import { CONDITION_LABELS } from '../../../domain/listings';
+import { formatConditionAndSize } from '../../../domain/orders';
 import { formatCount } from '../../../domain/text';
 import { Card } from '../../components/Card';
 import { ERASED_STATEMENT_TEXT } from '../../components/claims/StatementCard';
@@ -50,7 +50,7 @@ function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps)
 
 /** The listing as it was sold, beside the buyer's evidence. */
 export function EvidenceComparison({ review }: { review: ClaimReview }) {
-  const { condition, size, description, photoUrls } = review.listing;
+  const { description, photoUrls } = review.listing;
   const Layout = useTheme().isLargeText ? Column : Row;
   return (
     <Card>
@@ -58,7 +58,7 @@ export function EvidenceComparison({ review }: { review: ClaimReview }) {
         <EvidenceSide
           title="As listed when sold"
           photoUrls={photoUrls}
-          details={[CONDITION_LABELS[condition], size && `Size ${size}`].filter(Boolean).join(' · ')}
+          details={formatConditionAndSize(review.listing)}
           text={description}
           emptyText="No description."
         />

@@ -1,5 +1,6 @@
 import { useFormatMoney } from '../../../data/queries/config';
 import type { Claim } from '../../../domain/claims';
+import { SubtotalRow } from '../../components/BuyerAmounts';
 import { Card, Divider } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 
@@ -7,17 +8,11 @@ import { DetailRow } from '../../components/DetailRow';
 export function ClaimAmounts({ claim: { role, status, order } }: { claim: Claim }) {
   const formatMoney = useFormatMoney();
   const isOpen = status === 'open';
-  const itemRow = (
-    <DetailRow
-      label={order.quantity > 1 ? `${order.quantity} items` : 'Item'}
-      value={formatMoney(order.subtotalMinor)}
-    />
-  );
 
   if (role === 'buyer' && status !== 'rejected') {
     return (
       <Card>
-        {itemRow}
+        <SubtotalRow {...order} />
         <DetailRow label="Shipping" value={formatMoney(order.shippingMinor)} />
         <Divider />
         <DetailRow
@@ -34,7 +29,7 @@ export function ClaimAmounts({ claim: { role, status, order } }: { claim: Claim 
   if (role === 'seller' && status !== 'refunded') {
     return (
       <Card>
-        {itemRow}
+        <SubtotalRow {...order} />
         <DetailRow label="Sorella fee" value={`−${formatMoney(order.feeMinor)}`} />
         <Divider />
         <DetailRow

@@ -54,7 +54,10 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
           onRefresh={query.refetch}
           footer={
             claim.allowedActions.includes('reply') && (
-              <Button label="Reply" onPress={() => navigation.navigate('ClaimReply', { claimId })} />
+              <Button
+                label="Reply"
+                onPress={() => navigation.navigate('ClaimReply', { claimId })}
+              />
             )
           }
         >
@@ -84,7 +87,11 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
               label="How buyer protection works"
               onPress={() => navigation.navigate('BuyerProtection')}
             />
-            <ListRow icon="life-buoy" label="Get help" onPress={() => navigation.navigate('Help')} />
+            <ListRow
+              icon="life-buoy"
+              label="Get help"
+              onPress={() => navigation.navigate('Help')}
+            />
           </RowGroup>
         </Screen>
       )}

@@ -21,7 +21,8 @@ function describeBuyerStatus({ status, order }: Claim, formatMoney: FormatMoney)
         icon: 'shield-check',
         tone: 'success',
         title: `${total} refunded`,
-        message: 'Banks can take up to 10 working days to show it. You don’t need to return the item.',
+        message:
+          'Banks can take up to 10 working days to show it. You don’t need to return the item.',
       };
     case 'rejected':
       return {
@@ -88,7 +89,10 @@ export function listClaimSteps(claim: Claim): TimelineStep[] {
       status: isRefunded || !isBuyer ? 'done' : 'stopped',
     });
   } else {
-    steps.push({ label: 'In review', status: 'current' }, { label: 'Decision', status: 'upcoming' });
+    steps.push(
+      { label: 'In review', status: 'current' },
+      { label: 'Decision', status: 'upcoming' },
+    );
   }
   return steps;
 }
