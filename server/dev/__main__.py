@@ -7,7 +7,6 @@ import shutil
 
 import click
 from alembic import command
-from apscheduler.schedulers.blocking import BlockingScheduler
 from sqlalchemy.exc import OperationalError
 
 from dev.app import create_dev_app
@@ -15,7 +14,7 @@ from dev.database import create_alembic_config, drop_database, migrate_database
 from dev.settings import SERVER_DIRECTORY, get_api_port, get_database_url, get_state_directory
 from sorella.core.database import parse_database_url
 from sorella.endpoints import build_openapi_document
-from sorella.scheduler import schedule_jobs
+from sorella.scheduler import run_scheduler
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
@@ -55,9 +54,7 @@ def serve_api(reload: bool) -> None:
 @cli.command("work")
 def run_worker() -> None:
     """Run the worker."""
-    scheduler = BlockingScheduler()
-    schedule_jobs(scheduler, create_dev_app().extensions["sorella"])
-    scheduler.start()
+    run_scheduler(create_dev_app().extensions["sorella"])
 
 
 @cli.command("openapi")

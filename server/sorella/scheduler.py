@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 
 import structlog
-from apscheduler.schedulers.base import BaseScheduler
+from apscheduler.schedulers.blocking import BlockingScheduler
 
 from sorella.accounts import jobs as accounts_jobs
 from sorella.claims import jobs as claims_jobs
@@ -51,7 +51,9 @@ def run_all_jobs(runtime: Runtime) -> None:
         run_jobs(runtime, jobs)
 
 
-def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
+def run_scheduler(runtime: Runtime) -> None:
+    """Sweep until the process ends. Any job can be interrupted, and resumes at the next start."""
+    scheduler = BlockingScheduler(timezone=UTC)
     for group_name, jobs in JOB_GROUPS.items():
         scheduler.add_job(
             run_jobs,
@@ -62,3 +64,4 @@ def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,
         )
+    scheduler.start()
