@@ -55,6 +55,11 @@ body {
   outline: none;
 }
 
+/* A multiline input on a phone starts at one line and grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+
 /* Focusing a field in a sheet that is still opening must not scroll the sheet's container. */
 .phone [role='dialog'] > div {
   overflow: clip !important;

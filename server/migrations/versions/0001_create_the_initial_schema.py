@@ -267,6 +267,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "tab_visits",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "tab",
+            sa.Enum("orders", "profile", name="badgetab", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("visited_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tab_visits_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "tab", name=op.f("pk_tab_visits")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "verification_requests",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),
@@ -569,6 +583,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_orders_buyer_id_updated_at"), "orders", ["buyer_id", "updated_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_orders_courier_call_due_at"), "orders", ["courier_call_due_at"], unique=False
     )
     op.create_index(op.f("ix_orders_deadline_at"), "orders", ["deadline_at"], unique=False)
@@ -584,6 +601,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_orders_seller_id_state"), "orders", ["seller_id", "state"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_seller_id_updated_at"), "orders", ["seller_id", "updated_at"], unique=False
     )
     op.create_table(
         "saved_listings",
@@ -798,6 +818,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payouts_next_attempt_at"), "payouts", ["next_attempt_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payouts_seller_id_sent_at"), "payouts", ["seller_id", "sent_at"], unique=False
     )
     op.create_index(
         op.f("ix_payouts_seller_id_status_due_at_amount_minor"),

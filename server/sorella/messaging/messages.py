@@ -16,6 +16,7 @@ from sorella.core.rate_limits import RateLimit, consume_rate_limit
 from sorella.messaging.models import InboxEntry, Message, Thread
 from sorella.messaging.schemas import SendRestriction
 from sorella.messaging.threads import get_send_restriction, get_thread
+from sorella.orders.access import lock_members
 
 MESSAGE_RATE_LIMIT = RateLimit(
     "message",
@@ -28,19 +29,6 @@ RESTRICTION_MESSAGES = {
     SendRestriction.BLOCKED_BY_CALLER: "You blocked this member. Unblock her to send a message.",
     SendRestriction.UNAVAILABLE: "You can’t message this member.",
 }
-
-
-def lock_members(context: Context, user_ids: Sequence[str]) -> None:
-    """Refresh the members and hold off their deletion and revocation.
-
-    The locks are shared, so that two members who send at the same time cannot deadlock.
-    """
-    context.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids))
-        .with_for_update(read=True)
-        .execution_options(populate_existing=True)
-    ).all()
 
 
 def require_permission_to_send(context: Context, sender: User, recipient: User) -> None:
@@ -76,7 +64,8 @@ def send_message(
     session = context.session
     thread = get_thread(context, sender, thread_id)
     recipient = thread.get_counterpart(sender)
-    lock_members(context, [sender.id, recipient.id])
+    # Shared locks hold off deletion and revocation, and let both members send at the same time.
+    lock_members(context, [sender.id, recipient.id], is_shared=True)
     lock_entity(session, thread)
 
     key = {"sender_id": sender.id, "thread_id": thread.id, "idempotency_key": idempotency_key}

@@ -1,6 +1,6 @@
 """Opening and reading threads."""
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import joinedload
 
@@ -13,6 +13,7 @@ from sorella.listings.models import Listing
 from sorella.listings.visibility import PUBLIC_STATES
 from sorella.messaging.models import InboxEntry, Thread
 from sorella.messaging.schemas import SendRestriction, ThreadOpenRequest
+from sorella.orders.access import OrderRole, load_order_as
 from sorella.orders.models import Order
 
 THREAD_RELATIONS = (
@@ -64,13 +65,7 @@ def open_listing_thread(context: Context, buyer: User, listing_id: str) -> Threa
 
 
 def open_order_thread(context: Context, user: User, order_id: str) -> Thread:
-    # The seller does not see an order until it is paid.
-    is_paid_sale = (Order.seller_id == user.id) & Order.paid_at.is_not(None)
-    order = context.session.scalar(
-        select(Order).where(Order.id == order_id, or_(Order.buyer_id == user.id, is_paid_sale))
-    )
-    if order is None:
-        raise NotFoundError("We couldn’t find this order.")
+    order = load_order_as(context, order_id, user, OrderRole.BUYER, OrderRole.SELLER)
     return get_or_create_thread(context, order.listing_id, order.buyer_id, order.seller_id)
 
 

@@ -20,7 +20,6 @@ from sorella.core.errors import (
 from sorella.core.pagination import PageQuery, RowPage, fetch_page
 from sorella.core.rate_limits import RateLimit, consume_rate_limit
 from sorella.listings.models import Listing, ListingState
-from sorella.messaging.messages import lock_members
 from sorella.moderation.models import Report, ReportReason, ReportStatus
 from sorella.moderation.sanctions import (
     is_involved_in_listing,
@@ -29,6 +28,7 @@ from sorella.moderation.sanctions import (
 )
 from sorella.moderation.schemas import ReportCreateRequest, ReportDecision, ReportDecisionRequest
 from sorella.moderation.subjects import resolve_subject
+from sorella.orders.access import lock_members
 
 REPORT_RATE_LIMIT = RateLimit(
     "report",
@@ -52,7 +52,7 @@ def create_report(context: Context, reporter: User, request: ReportCreateRequest
     if request.reason is ReportReason.OTHER and not request.details:
         raise InvalidFieldsError({"details": "Tell us what’s wrong."})
     subject = resolve_subject(context, reporter, request)
-    lock_members(context, [reporter.id, subject.member.id])
+    lock_members(context, [reporter.id, subject.member.id], is_shared=True)
     if reporter.deleted_at:
         raise UnauthorizedError
     # The counter's lock also serializes the reporter's concurrent requests.

@@ -2,7 +2,7 @@ from flask import Blueprint
 
 from sorella.core.pagination import PageQuery
 from sorella.endpoints import Access, define_endpoint, get_context, get_user
-from sorella.moderation import blocking, reports, sanctions, transcripts
+from sorella.moderation import blocking, queues, reports, sanctions, transcripts
 from sorella.moderation.schemas import (
     BlockPage,
     BlockResponse,
@@ -12,6 +12,7 @@ from sorella.moderation.schemas import (
     ReportReceipt,
     ReportResponse,
     StaffListing,
+    StaffQueueCounts,
     SubjectRequest,
     TakedownRequest,
     TranscriptPage,
@@ -56,6 +57,20 @@ def delete_block(block_id: str) -> None:
 def create_report(json: ReportCreateRequest) -> ReportReceipt:
     """Report a listing or a conversation."""
     return ReportReceipt.model_validate(reports.create_report(get_context(), get_user(), json))
+
+
+@blueprint.get("/staff/queues")
+@define_endpoint(Access.STAFF)
+def get_staff_queues() -> StaffQueueCounts:
+    """Count the open items of each staff queue."""
+    return queues.count_queues(get_context())
+
+
+@blueprint.get("/staff/claims/<claim_id>/messages")
+@define_endpoint(Access.STAFF)
+def list_claim_messages(claim_id: str, query: PageQuery) -> TranscriptPage:
+    """Read the thread of a claim's order, newest first. The read is audited."""
+    return transcripts.read_claim_transcript(get_context(), get_user(), claim_id, query)
 
 
 @blueprint.get("/staff/reports")

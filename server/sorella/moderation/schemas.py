@@ -72,10 +72,6 @@ class StaffListing(ApiModel):
     state: ListingState
 
 
-class StaffListingPage(Page[StaffListing]):
-    pass
-
-
 class ReportSummary(ApiModel):
     id: str
     subject_type: Literal["listing", "conversation"]
@@ -111,3 +107,11 @@ class TranscriptMessage(ApiModel):
 
 class TranscriptPage(Page[TranscriptMessage]):
     message_count: int
+
+
+class StaffQueueCounts(ApiModel):
+    verifications: int
+    claims: int
+    managed_shops: int
+    reports: int
+    order_alerts: int

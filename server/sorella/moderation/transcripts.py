@@ -2,15 +2,18 @@
 
 from sorella.accounts.models import User
 from sorella.audit.entries import record_audit_entry
+from sorella.claims.access import get_claim_for_staff
 from sorella.context import Context
 from sorella.core.errors import ConflictOfInterestError, NotFoundError
 from sorella.core.pagination import PageQuery
 from sorella.messaging.messages import list_messages
 from sorella.messaging.models import Message, Thread
 from sorella.messaging.serializers import get_seller_name
+from sorella.messaging.threads import find_thread
 from sorella.moderation.models import ReportStatus
 from sorella.moderation.reports import get_report, is_involved_in_report
 from sorella.moderation.schemas import TranscriptMessage, TranscriptPage
+from sorella.orders.access import check_conflict_of_interest
 
 
 def serialize_transcript_message(thread: Thread, message: Message) -> TranscriptMessage:
@@ -47,3 +50,14 @@ def read_report_transcript(
     if is_involved_in_report(context, staff, report):
         raise ConflictOfInterestError
     return read_transcript(context, staff, report.thread, query)
+
+
+def read_claim_transcript(
+    context: Context, staff: User, claim_id: str, query: PageQuery
+) -> TranscriptPage:
+    order = get_claim_for_staff(context, claim_id).order
+    check_conflict_of_interest(context, staff, order)
+    thread = find_thread(context, order.listing_id, order.buyer_id)
+    if thread is None:
+        return TranscriptPage(items=[], next_cursor=None, message_count=0)
+    return read_transcript(context, staff, thread, query)

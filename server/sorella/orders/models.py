@@ -78,6 +78,8 @@ class Order(Entity):
         UniqueConstraint("buyer_id", "idempotency_key"),
         Index(None, "buyer_id", "buyer_section", "created_at"),
         Index(None, "seller_id", "seller_section", "created_at"),
+        Index(None, "buyer_id", "updated_at"),
+        Index(None, "seller_id", "updated_at"),
         Index(None, "seller_id", "state"),
         Index(None, "listing_id", "state"),
     )
@@ -192,7 +194,10 @@ class Payout(Entity):
     """The seller's net of one completed order. The order's row lock guards it."""
 
     __tablename__ = "payouts"
-    __table_args__ = (Index(None, "seller_id", "status", "due_at", "amount_minor"),)
+    __table_args__ = (
+        Index(None, "seller_id", "status", "due_at", "amount_minor"),
+        Index(None, "seller_id", "sent_at"),
+    )
 
     order_id: Mapped[Id] = mapped_column(ForeignKey("orders.id"), unique=True)
     seller_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))

@@ -13,8 +13,8 @@ export function useBlocksQuery() {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['blocks'],
-    queryFn: ({ pageParam }) =>
-      api.GET('/blocks', { params: { query: { cursor: pageParam } } }).then(readData),
+    queryFn: async ({ pageParam }) =>
+      readData(await api.GET('/blocks', { params: { query: { cursor: pageParam } } })),
     ...CURSOR_PAGINATION,
     ...PERSISTED,
   });

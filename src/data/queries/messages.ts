@@ -31,10 +31,12 @@ export function useMessages(threadId: string, { isPolling }: { isPolling: boolea
 
   const historyQuery = useInfiniteQuery({
     queryKey: ['threads', 'history', threadId],
-    queryFn: ({ pageParam }) =>
-      api
-        .GET('/threads/{thread_id}/messages', { params: { path, query: { cursor: pageParam } } })
-        .then(readData),
+    queryFn: async ({ pageParam }) =>
+      readData(
+        await api.GET('/threads/{thread_id}/messages', {
+          params: { path, query: { cursor: pageParam } },
+        }),
+      ),
     ...CURSOR_PAGINATION,
     ...PERSISTED,
   });

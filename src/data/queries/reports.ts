@@ -18,8 +18,8 @@ export function useReportQueueQuery() {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['staff', 'reports'],
-    queryFn: ({ pageParam }) =>
-      api.GET('/staff/reports', { params: { query: { cursor: pageParam } } }).then(readData),
+    queryFn: async ({ pageParam }) =>
+      readData(await api.GET('/staff/reports', { params: { query: { cursor: pageParam } } })),
     ...CURSOR_PAGINATION,
   });
 }

@@ -15,8 +15,8 @@ export function useInboxQuery({ isPolling }: { isPolling: boolean }) {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: INBOX_KEY,
-    queryFn: ({ pageParam }) =>
-      api.GET('/threads', { params: { query: { cursor: pageParam } } }).then(readData),
+    queryFn: async ({ pageParam }) =>
+      readData(await api.GET('/threads', { params: { query: { cursor: pageParam } } })),
     staleTime: 0,
     refetchInterval: isPolling && POLL_INTERVAL_MS,
     ...CURSOR_PAGINATION,

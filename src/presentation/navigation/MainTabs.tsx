@@ -1,5 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 
+import { useBadgesQuery, useTabVisitMutation } from '../../data/queries/badges';
 import { useVerificationGate } from '../hooks/useVerificationGate';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InboxScreen } from '../screens/messages/InboxScreen';
@@ -17,10 +19,31 @@ const renderNothing = () => null;
 
 export function MainTabs({ navigation }: ScreenProps<'Tabs'>) {
   const runIfVerified = useVerificationGate();
+  const { data: badges, refetch: refetchBadges } = useBadgesQuery({ isPolling: useIsFocused() });
+  const { mutate: recordVisit } = useTabVisitMutation();
+
+  function updateBadges(tabName: keyof TabParamList) {
+    if (tabName === 'Orders') {
+      recordVisit('orders');
+    } else if (tabName === 'Profile') {
+      recordVisit('profile');
+    } else {
+      refetchBadges({ cancelRefetch: false });
+    }
+  }
+
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => updateBadges(route.name) })}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={{ tabBarBadge: badges?.orders }}
+      />
       <Tabs.Screen
         name="Sell"
         listeners={{
@@ -32,8 +55,16 @@ export function MainTabs({ navigation }: ScreenProps<'Tabs'>) {
       >
         {renderNothing}
       </Tabs.Screen>
-      <Tabs.Screen name="Messages" component={InboxScreen} />
-      <Tabs.Screen name="Profile" component={AccountScreen} />
+      <Tabs.Screen
+        name="Messages"
+        component={InboxScreen}
+        options={{ tabBarBadge: badges?.messages }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={AccountScreen}
+        options={{ tabBarBadge: badges?.profile }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -35,12 +35,14 @@ export function InboxRow({ thread, onPress }: Props) {
       onPress={onPress}
       style={styles.row}
     >
-      <View>
-        <Photo uri={listing.thumbnailUrl} style={styles.photo} />
-        <View style={styles.avatar}>
-          <Avatar name={counterpartName} size={24} />
+      {!isLargeText && (
+        <View>
+          <Photo uri={listing.thumbnailUrl} style={styles.photo} />
+          <View style={styles.avatar}>
+            <Avatar name={counterpartName} size={24} />
+          </View>
         </View>
-      </View>
+      )}
       <Column flex={1}>
         <Row gap="sm">
           <Text variant="bodyStrong" numberOfLines={1} style={styles.text}>

@@ -1,7 +1,50 @@
+import { useReportQueueQuery } from '../../../data/queries/reports';
+import { formatAge } from '../../../domain/dates';
+import { REPORT_REASON_LABELS } from '../../../domain/reports';
+import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { ItemRow } from '../../components/ItemRow';
+import { PagedList } from '../../components/PagedList';
+import { ScreenFrame } from '../../components/Screen';
+import { StatusPill } from '../../components/StatusPill';
+import type { ScreenProps } from '../../navigation/routes';
 
-// UNBUILT_SCREEN
-export function ReportQueueScreen() {
-  return <Screen header={<Header title="ReportQueue" />} />;
+export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>) {
+  return (
+    <ScreenFrame header={<Header title="Reports" />} background="grouped">
+      <PagedList
+        query={useReportQueueQuery()}
+        renderItem={({ item: report }) => {
+          const isListing = report.subjectType === 'listing';
+          return (
+            <RowGroup>
+              <ItemRow
+                photoUrl={report.listing.thumbnailUrl}
+                title={isListing ? report.listing.title : report.reportedName}
+                subtitle={`${REPORT_REASON_LABELS[report.reason]} · ${formatAge(report.createdAt)}`}
+                status={
+                  isListing ? (
+                    <StatusPill label="Listing" tone="neutral" />
+                  ) : (
+                    <StatusPill label="Chat" tone="primary" />
+                  )
+                }
+                onPress={() => navigation.navigate('ReportReview', { reportId: report.id })}
+              />
+            </RowGroup>
+          );
+        }}
+        emptyState={
+          <EmptyState
+            icon="circle-check"
+            tone="success"
+            title="No open reports"
+            message="Listings and conversations that members report appear here, oldest first."
+            action={{ label: 'Back to Staff', onPress: navigation.goBack }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
 }
