@@ -32,6 +32,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "search_tokens",
+        sa.Column("token", sa.String(length=100), nullable=False),
+        sa.Column("sort_key", sa.BigInteger(), nullable=False),
+        sa.Column("words", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fashion",
+                "clothes",
+                "accessories",
+                "beauty",
+                "lifestyle",
+                "handmade",
+                "kids",
+                "books",
+                "food",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "condition",
+            sa.Enum("new", "preloved", name="condition", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("price_minor", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("token", "sort_key", name=op.f("pk_search_tokens")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_search_tokens_sort_key"), "search_tokens", ["sort_key"], unique=False)
+    op.create_table(
         "sign_in_codes",
         sa.Column("phone_hash", sa.String(length=64), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -376,6 +410,7 @@ def upgrade() -> None:
         ),
         sa.Column("takedown_reason", sa.String(length=500), nullable=True),
         sa.Column("idempotency_key", sa.String(length=100), nullable=True),
+        sa.Column("index_digest", sa.String(length=64), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.CheckConstraint(

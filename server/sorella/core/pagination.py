@@ -17,6 +17,7 @@ from sorella.core.errors import InvalidFieldsError
 from sorella.core.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
+CursorT = TypeVar("CursorT")
 CURSOR_VALUES = TypeAdapter(list[int | str])
 CURSOR_TIME = TypeAdapter(AwareDatetime)
 
@@ -48,10 +49,18 @@ def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
+def parse_cursor(cursor: str, adapter: TypeAdapter[CursorT]) -> CursorT:
+    """Return the values given to `encode_cursor`, validated by `adapter`."""
+    try:
+        return adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidCursorError from error
+
+
 def decode_cursor(cursor: str, columns: Sequence[InstrumentedAttribute[Any]]) -> list[object]:
     """Return one value for each of `columns`."""
+    values = parse_cursor(cursor, CURSOR_VALUES)
     try:
-        values = CURSOR_VALUES.validate_json(base64.urlsafe_b64decode(cursor))
         return [
             CURSOR_TIME.validate_python(value).astimezone(UTC)
             if isinstance(column.type, UtcDateTime)

@@ -1,7 +1,15 @@
 import enum
 from datetime import date, datetime
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    String,
+    Text,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sorella.accounts.models import Address
@@ -47,7 +55,7 @@ class Listing(Entity):
     )
 
     shop_id: Mapped[Id] = mapped_column(ForeignKey("shops.id"))
-    # Increases with publish order, and is the pagination cursor.
+    # Increases with publish order, and is the pagination cursor. Fixed once the listing is active.
     sort_key: Mapped[int] = mapped_column(BigInteger, unique=True)
     title: Mapped[str] = mapped_column(String(limits.MAX_TITLE_LENGTH))
     category: Mapped[Category]
@@ -72,6 +80,8 @@ class Listing(Entity):
     state: Mapped[ListingState]
     takedown_reason: Mapped[str | None] = mapped_column(String(limits.MAX_REASON_LENGTH))
     idempotency_key: Mapped[str | None] = mapped_column(String(100))
+    # A hash of the values last written to the search index. Null forces a rewrite on save.
+    index_digest: Mapped[str | None] = mapped_column(String(64))
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 
@@ -85,6 +95,20 @@ class ListingSortKey(Base):
     __tablename__ = "listing_sort_keys"
 
     value: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+
+
+class SearchToken(Base):
+    """One row of the inverted index of active listings. `search_index.py` defines the tokens."""
+
+    __tablename__ = "search_tokens"
+
+    token: Mapped[str] = mapped_column(String(100), primary_key=True)
+    sort_key: Mapped[int] = mapped_column(BigInteger, primary_key=True, index=True)
+    # The listing's words that start with `token`, each between spaces. Empty for a filter token.
+    words: Mapped[str] = mapped_column(Text)
+    category: Mapped[Category]
+    condition: Mapped[Condition]
+    price_minor: Mapped[int]
 
 
 class SavedListing(Base):

@@ -1,8 +1,22 @@
 from datetime import date, datetime
+from typing import Annotated
 
-from sorella.core.pagination import Page
-from sorella.core.schemas import ApiModel
+from pydantic import Field
+
+from sorella.core import limits
+from sorella.core.pagination import Page, PageQuery
+from sorella.core.schemas import ApiModel, ResourceId, SingleLine
 from sorella.listings.models import Category, Condition, ListingState
+
+
+class ListingSearchQuery(PageQuery):
+    q: Annotated[str, Field(max_length=limits.MAX_SEARCH_LENGTH), SingleLine] = ""
+    category: list[Category] = Field(default=[], max_length=len(Category))
+    condition: Condition | None = None
+    min_price_minor: int = Field(default=0, ge=0, le=limits.MAX_PRICE_MINOR)
+    max_price_minor: int = Field(default=limits.MAX_PRICE_MINOR, ge=0, le=limits.MAX_PRICE_MINOR)
+    city: Annotated[str, Field(max_length=limits.MAX_CITY_LENGTH), SingleLine] = ""
+    shop_id: ResourceId | None = None
 
 
 class ListingCard(ApiModel):

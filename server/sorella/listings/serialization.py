@@ -1,16 +1,48 @@
 """Builds the response bodies of listings."""
 
+from collections.abc import Iterable
+from typing import Any
+
+from sqlalchemy import Row
+
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.core.settings import Settings
 from sorella.listings.models import Listing, ListingState, SavedListing
-from sorella.listings.schemas import ListingResponse, ListingShop
+from sorella.listings.schemas import ListingCardPage, ListingResponse, ListingShop
+from sorella.listings.visibility import IS_SAVED
 from sorella.media.urls import build_photo_url, build_thumbnail_url
+from sorella.shops.models import Shop
+
+# Lists select columns, not entities, so that they skip descriptions and the ORM's bookkeeping.
+CARD_COLUMNS = (
+    Listing.id,
+    Listing.title,
+    Listing.category,
+    Listing.condition,
+    Listing.price_minor,
+    Listing.currency,
+    Listing.size,
+    Listing.photo_ids,
+    Listing.state,
+    Shop.name.label("shop_name"),
+    IS_SAVED.label("is_saved"),
+)
 
 
 def build_cover_url(settings: Settings, photo_ids: list[str]) -> str | None:
     """Return the thumbnail of the first photo. Only a removed listing can have no photo."""
     return build_thumbnail_url(settings, photo_ids[0]) if photo_ids else None
+
+
+def build_card_page(
+    settings: Settings, rows: Iterable[Row[*tuple[Any, ...]]], next_cursor: str | None
+) -> ListingCardPage:
+    """Build a page from `rows`, which include `CARD_COLUMNS`."""
+    cards = [
+        {**row._asdict(), "thumbnail_url": build_cover_url(settings, row.photo_ids)} for row in rows
+    ]
+    return ListingCardPage.model_validate({"items": cards, "next_cursor": next_cursor})
 
 
 def build_listing_response(

@@ -1,9 +1,10 @@
 import pytest
 
-from sorella.accounts.models import Block, VerificationStatus
+from sorella.accounts.models import VerificationStatus
 from sorella.listings.models import ListingState
 from sorella.shops.models import ManagedStatus
-from tests.support.factories import commit_row, create_listing, create_shop, create_user
+from tests.support.factories import create_listing, create_shop, create_user
+from tests.support.listings import block_member
 
 SELLER_FIELDS = ("pickupAddressId", "proposedPriceMinor", "takedownReason")
 
@@ -71,9 +72,7 @@ def test_owner_reads_the_takedown_reason(context, connect, seller):
 def test_block_hides_the_listing(context, connect, buyer, seller, is_blocked_by_seller):
     listing = create_listing(context, seller)
     blocker, blocked = (seller, buyer) if is_blocked_by_seller else (buyer, seller)
-    commit_row(
-        context, Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=context.get_time())
-    )
+    block_member(context, blocker, blocked)
 
     assert connect(buyer).get(f"/listings/{listing.id}").status_code == 404
 
