@@ -30,15 +30,30 @@ function useCacheAddress(): (address: Address) => void {
         ? [saved, ...others.map(address => ({ ...address, isDefault: false }))]
         : [...others, saved];
     });
-    invalidateResources('addresses');
+    invalidateResources('addresses', 'listings');
   };
 }
 
-export function useCreateAddressMutation() {
+/** Replaces the address `addressId`, or adds a new one without it. */
+export function useSaveAddressMutation(addressId?: string) {
   const api = useApi();
   return useMutation({
     mutationFn: (body: Schemas['AddressRequest']) =>
-      api.POST('/addresses', { body }).then(readData),
+      addressId
+        ? api
+            .PUT('/addresses/{address_id}', { params: { path: { address_id: addressId } }, body })
+            .then(readData)
+        : api.POST('/addresses', { body }).then(readData),
     onSuccess: useCacheAddress(),
+  });
+}
+
+export function useDeleteAddressMutation() {
+  const api = useApi();
+  const invalidateResources = useInvalidateResources();
+  return useMutation({
+    mutationFn: (addressId: string) =>
+      api.DELETE('/addresses/{address_id}', { params: { path: { address_id: addressId } } }),
+    onSuccess: () => invalidateResources('addresses', 'listings'),
   });
 }

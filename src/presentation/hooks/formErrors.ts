@@ -17,3 +17,7 @@ export function showFieldErrors<Values extends FieldValues, Output>(
   messages.forEach(({ name, message }) => form.setError(name, { message }));
   return messages.length > 0;
 }
+
+export function hasFieldErrors(error: unknown): boolean {
+  return error instanceof ApiError && Object.keys(error.fields).length > 0;
+}

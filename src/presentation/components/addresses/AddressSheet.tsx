@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { useIsOnline } from '../../../data/api/connection';
-import { useAddressesQuery, useCreateAddressMutation } from '../../../data/queries/addresses';
+import { useAddressesQuery, useSaveAddressMutation } from '../../../data/queries/addresses';
 import { useConfig } from '../../../data/queries/config';
 import { useMe } from '../../../data/queries/me';
 import {
@@ -10,7 +10,7 @@ import {
   createBlankAddressValues,
   formatAddress,
 } from '../../../domain/addresses';
-import { showFieldErrors } from '../../hooks/formErrors';
+import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import { Button } from '../Button';
 import { LoadFailure } from '../EmptyState';
 import { ErrorNotice } from '../ErrorNotice';
@@ -35,8 +35,7 @@ function NewAddressForm({ typedValuesRef, isFirstAddress, onCreated, onCancel }:
   const blankValues = createBlankAddressValues(useMe(), useConfig().phoneRegion, isFirstAddress);
   const [initialValues] = useState(() => typedValuesRef.current ?? blankValues);
   const form = useAddressForm(initialValues);
-  const creation = useCreateAddressMutation();
-  const [formError, setFormError] = useState<unknown>(null);
+  const creation = useSaveAddressMutation();
 
   useEffect(
     () =>
@@ -50,16 +49,13 @@ function NewAddressForm({ typedValuesRef, isFirstAddress, onCreated, onCancel }:
   );
 
   function saveAddress(values: AddressValues) {
-    setFormError(null);
-    creation.mutateAsync(values).then(onCreated, error => {
-      setFormError(showFieldErrors(form, error) ? null : error);
-    });
+    creation.mutateAsync(values).then(onCreated, error => showFieldErrors(form, error));
   }
 
   return (
     <>
       <AddressFields form={form} />
-      <ErrorNotice error={formError} />
+      <ErrorNotice error={hasFieldErrors(creation.error) ? null : creation.error} />
       <Column gap="xs">
         <OfflineHint />
         <Button

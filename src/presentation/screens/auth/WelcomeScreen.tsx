@@ -1,7 +1,28 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { BenefitList } from './Benefits';
+import { BrandScreen } from './BrandScreen';
 
-// UNBUILT_SCREEN
-export function WelcomeScreen() {
-  return <Screen header={<Header title="Welcome" />} />;
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  return (
+    <BrandScreen>
+      <Text variant="title" role="heading">
+        New, pre-loved and handmade
+      </Text>
+      <BenefitList />
+      <Column gap="sm">
+        <Button
+          label="Create account"
+          onPress={() => navigation.navigate('SignIn', { mode: 'createAccount' })}
+        />
+        <Button
+          label="Sign in"
+          variant="secondary"
+          onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
+        />
+      </Column>
+    </BrandScreen>
+  );
 }

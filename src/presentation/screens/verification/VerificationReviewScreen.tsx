@@ -1,7 +1,167 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-// UNBUILT_SCREEN
-export function VerificationReviewScreen() {
-  return <Screen header={<Header title="VerificationReview" />} />;
+import { useIsOnline } from '../../../data/api/connection';
+import { useMe } from '../../../data/queries/me';
+import {
+  useDecideVerificationMutation,
+  useVerificationRequestQuery,
+} from '../../../data/queries/verification';
+import type { Schemas } from '../../../types/api';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Notice, type NoticeProps } from '../../components/Notice';
+import { OfflineHint } from '../../components/Offline';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ReasonSheet } from '../../components/ReasonSheet';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { useShowToast } from '../../components/Toast';
+import type { ScreenProps } from '../../navigation/routes';
+import { ApplicantDetails } from './ApplicantDetails';
+
+const TITLE = 'Review member';
+
+const REJECT_PRESETS = {
+  'ID unclear': 'We couldn’t read your ID. Take it again in good light, with all four corners.',
+  'Selfie unclear': 'We couldn’t see your face clearly. Take your selfie again in good light.',
+  'Photos differ': 'We couldn’t match your selfie to the photo on your ID.',
+  'Details differ': 'Your name or date of birth doesn’t match your ID. Enter them as shown there.',
+  'ID not accepted': 'We need a current passport, driving licence or national ID card.',
+  'Under 18': 'Your ID shows that you’re under 18. You’re welcome to join once you turn 18.',
+};
+
+const PHOTOS_DELETED_MESSAGE = 'The selfie and ID photo have been deleted.';
+
+const STATUS_NOTICES: Record<Schemas['VerificationRequestStatus'], NoticeProps> = {
+  pending: {
+    tone: 'primary',
+    icon: 'list-checks',
+    message:
+      'Check that the selfie, ID, name and date of birth agree. Her declaration settles gender.',
+  },
+  approved: {
+    tone: 'success',
+    icon: 'badge-check',
+    title: 'Approved',
+    message: PHOTOS_DELETED_MESSAGE,
+  },
+  rejected: { tone: 'neutral', icon: 'ban', title: 'Rejected', message: PHOTOS_DELETED_MESSAGE },
+};
+
+const OWN_REQUEST_NOTICE: NoticeProps = {
+  tone: 'warning',
+  icon: 'users',
+  message: 'This is your own request, so a colleague has to decide it.',
+};
+
+interface Props {
+  request: Schemas['VerificationRequestDetail'];
+  /** Opens that request, or returns to the queue for null. */
+  onAdvance(nextRequestId: string | null): void;
+  onRefresh(): Promise<unknown>;
 }
+
+function RequestReview({ request, onAdvance, onRefresh }: Props) {
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+  const decision = useDecideVerificationMutation(request.id);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const isOwnRequest = request.userId === useMe().id;
+  const canDecide = request.status === 'pending' && !isOwnRequest;
+  const openNextRequest = () => onAdvance(request.nextRequestId);
+
+  function decideRequest(body: Schemas['VerificationDecision']) {
+    decision.mutate(body, {
+      onSuccess: ({ status, nextRequestId }) => {
+        showToast(`${request.displayName} ${status === 'approved' ? 'approved' : 'rejected'}.`);
+        setIsRejecting(false);
+        onAdvance(nextRequestId);
+      },
+    });
+  }
+
+  const decisionButtons = (
+    <>
+      <ErrorNotice error={isRejecting ? null : decision.error} />
+      <OfflineHint />
+      <Row gap="md">
+        <Button
+          label="Reject"
+          variant="dangerSecondary"
+          isDisabled={!isOnline || decision.isPending}
+          onPress={() => setIsRejecting(true)}
+          style={styles.button}
+        />
+        <Button
+          label="Approve"
+          isBusy={decision.isPending}
+          isDisabled={!isOnline}
+          onPress={() => decideRequest({ decision: 'approve' })}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+  const skipButton = request.nextRequestId && (
+    <IconButton icon="skip-forward" label="Skip to the next request" onPress={openNextRequest} />
+  );
+
+  return (
+    <Screen
+      header={<Header title={TITLE} trailing={skipButton} />}
+      background="grouped"
+      onRefresh={onRefresh}
+      footer={
+        canDecide ? (
+          decisionButtons
+        ) : (
+          <Button
+            label={request.nextRequestId ? 'Next request' : 'Back to the queue'}
+            onPress={openNextRequest}
+          />
+        )
+      }
+    >
+      <ApplicantDetails request={request} />
+      <Notice
+        {...(isOwnRequest && request.status === 'pending'
+          ? OWN_REQUEST_NOTICE
+          : STATUS_NOTICES[request.status])}
+      />
+      <ReasonSheet
+        isOpen={isRejecting && canDecide}
+        onClose={() => setIsRejecting(false)}
+        title={`Reject ${request.displayName}?`}
+        message="She sees this reason and can try again."
+        presets={REJECT_PRESETS}
+        confirmLabel="Reject request"
+        isBusy={decision.isPending}
+        error={decision.error}
+        onConfirm={reason => decideRequest({ decision: 'reject', reason })}
+      />
+    </Screen>
+  );
+}
+
+export function VerificationReviewScreen({ navigation, route }: ScreenProps<'VerificationReview'>) {
+  const query = useVerificationRequestQuery(route.params.requestId);
+  return (
+    <QueryScreen query={query} title={TITLE}>
+      {request => (
+        <RequestReview
+          key={request.id}
+          request={request}
+          onRefresh={query.refetch}
+          onAdvance={requestId =>
+            requestId ? navigation.setParams({ requestId }) : navigation.goBack()
+          }
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,7 +1,12 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useMe } from '../../../data/queries/me';
+import { VerificationForm } from './VerificationForm';
+import { VerificationProgress } from './VerificationProgress';
 
-// UNBUILT_SCREEN
 export function VerificationScreen() {
-  return <Screen header={<Header title="Verification" />} />;
+  const { verification } = useMe();
+  return verification === 'none' || verification === 'rejected' ? (
+    <VerificationForm />
+  ) : (
+    <VerificationProgress />
+  );
 }

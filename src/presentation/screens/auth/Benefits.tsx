@@ -1,0 +1,53 @@
+import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../theme';
+
+const BENEFITS: { icon: IconName; title: string; message: string }[] = [
+  {
+    icon: 'badge-check',
+    title: 'Verified members',
+    message: 'Our team checks every buyer and seller.',
+  },
+  {
+    icon: 'shield-check',
+    title: 'Buyer protection',
+    message: 'A full refund if it isn’t as described.',
+  },
+  { icon: 'truck', title: 'Doorstep pickup', message: 'List for free. We collect what you sell.' },
+];
+
+export function BenefitList() {
+  return (
+    <Column role="list" gap="md">
+      {BENEFITS.map(({ icon, title, message }) => (
+        <Row key={title} role="listitem" accessible gap="md">
+          <IconCircle icon={icon} />
+          <Column flex={1}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="small" color="textMuted">
+              {message}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** The benefits side by side. Large text leaves no room for them. */
+export function BenefitStrip() {
+  return useTheme().isLargeText ? null : (
+    <Row gap="xs" align="flex-start">
+      {BENEFITS.map(({ icon, title }) => (
+        <Column key={title} flex={1} gap="xs" align="center">
+          <IconCircle icon={icon} />
+          <Text variant="small" color="textMuted" align="center">
+            {title}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { usePhoneRegionsQuery } from '../../../data/queries/auth';
+import { filterPhoneRegions, formatCallingCode } from '../../../domain/phones';
+import { LoadFailure } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { StatusHero } from '../../components/StatusHero';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
+import { sizes, spacing } from '../../theme';
+
+interface Props {
+  region: string;
+  onChange(region: string): void;
+}
+
+function RegionRows({ region, onChange, searchText }: Props & { searchText: string }) {
+  const query = usePhoneRegionsQuery();
+  if (!query.data) {
+    return query.isError || query.isPaused ? (
+      <LoadFailure error={query.error} onRetry={query.refetch} />
+    ) : (
+      <RowsSkeleton />
+    );
+  }
+  const matches = filterPhoneRegions(query.data, searchText);
+  if (matches.length === 0) {
+    return <StatusHero title="No country found" message="Try its English name or its code." />;
+  }
+  const selectedFirst = [
+    ...matches.filter(match => match.region === region),
+    ...matches.filter(match => match.region !== region),
+  ];
+  return selectedFirst.map(match => (
+    <ListRow
+      key={match.region}
+      label={match.name}
+      value={`+${match.callingCode}`}
+      trailing={match.region === region && <Icon name="check" size={18} color="primary" />}
+      hasChevron={false}
+      onPress={() => onChange(match.region)}
+    />
+  ));
+}
+
+function RegionSearch(props: Props) {
+  const [searchText, setSearchText] = useState('');
+  // Keeps the sheet at full height while the matches change.
+  const minHeight = useWindowDimensions().height;
+  return (
+    <>
+      <TextField
+        label="Country or code"
+        leading={<Icon name="search" size={18} color="textMuted" />}
+        autoCorrect={false}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <View style={{ minHeight }}>
+        <RegionRows {...props} searchText={searchText} />
+      </View>
+    </>
+  );
+}
+
+/** Shows the calling code of `region` inside the phone field, and opens the country list. */
+export function CallingCodeButton({ region, onChange }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const callingCode = formatCallingCode(region);
+  return (
+    <>
+      <Touchable
+        aria-label={`Country code: ${callingCode}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Text variant="button">{callingCode}</Text>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Choose your country">
+        <RegionSearch
+          region={region}
+          onChange={chosenRegion => {
+            setIsOpen(false);
+            onChange(chosenRegion);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { CodeField } from 'react-native-confirmation-code-field';
+
+import { CODE_LENGTH, extractCode } from '../../../domain/signIn';
+import { Field } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { useInputStyles } from '../../components/TextField';
+import { createStylesHook, spacing } from '../../theme';
+
+interface Props {
+  code: string;
+  onChange(code: string): void;
+  error?: string;
+}
+
+export function CodeInput({ code, onChange, error }: Props) {
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  return (
+    <Field error={error}>
+      <CodeField
+        aria-label="Sign-in code"
+        autoFocus
+        inputMode="numeric"
+        textContentType="oneTimeCode"
+        cellCount={CODE_LENGTH}
+        // The default limit would cut the last digit from a pasted "123 456".
+        maxLength={undefined}
+        // Android offers Paste only while the caret is shown.
+        caretHidden={false}
+        value={code}
+        onChangeText={text => onChange(extractCode(text))}
+        rootStyle={styles.row}
+        renderCell={({ index, symbol, isFocused }) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              inputStyles.box,
+              styles.cell,
+              Boolean(error) && inputStyles.invalid,
+              isFocused && styles.focusedCell,
+            ]}
+          >
+            <Text variant="title">{symbol}</Text>
+          </View>
+        )}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { gap: spacing.sm },
+  cell: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 0 },
+  focusedCell: { borderWidth: 2, borderColor: colors.primary },
+}));

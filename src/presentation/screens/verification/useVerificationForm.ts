@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useConfig } from '../../../data/queries/config';
+import { useMe } from '../../../data/queries/me';
+import { useSubmitVerificationMutation } from '../../../data/queries/verification';
+import { formatPhone } from '../../../domain/phones';
+import {
+  createVerificationSchema,
+  type VerificationInput,
+  type VerificationValues,
+} from '../../../domain/verification';
+import { useDraft } from '../../../store/drafts';
+import { showFieldErrors } from '../../hooks/formErrors';
+import { useDeletePhotoFiles } from '../../hooks/useDeletePhotoFiles';
+
+type VerificationDraft = Omit<VerificationInput, 'selfie' | 'idPhoto'>;
+
+/** The typed details are kept as a draft. The photos are deleted from the phone with the form. */
+export function useVerificationForm() {
+  const config = useConfig();
+  const me = useMe();
+  const { getDraft, saveDraft, clearDraft } = useDraft<VerificationDraft>('verification');
+  const deletePhotoFiles = useDeletePhotoFiles();
+  const submission = useSubmitVerificationMutation();
+  const form = useForm<VerificationInput, unknown, VerificationValues>({
+    resolver: zodResolver(createVerificationSchema(config)),
+    defaultValues: {
+      displayName: me.displayName ?? '',
+      birthDate: me.birthDate ?? '',
+      phone: formatPhone(me.phone ?? me.authSubject ?? '', config.phoneRegion),
+      declaredWoman: false,
+      ...getDraft(),
+      selfie: null,
+      idPhoto: null,
+    },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values: { displayName, birthDate, phone, declaredWoman } }) =>
+          saveDraft({ displayName, birthDate, phone, declaredWoman }),
+      }),
+    [form, saveDraft],
+  );
+
+  const deletePhotos = useEffectEvent(() =>
+    deletePhotoFiles(form.getValues(['selfie', 'idPhoto']).filter(photo => photo !== null)),
+  );
+  useEffect(
+    () => () => {
+      deletePhotos();
+    },
+    [],
+  );
+
+  const submitForm = form.handleSubmit(values =>
+    submission.mutateAsync(values).then(clearDraft, error => {
+      showFieldErrors(form, error, { selfieUrl: 'selfie', idPhotoUrl: 'idPhoto' });
+    }),
+  );
+
+  return { form, submitForm, submissionError: submission.error };
+}
