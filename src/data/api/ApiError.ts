@@ -28,3 +28,7 @@ export function getErrorMessage(error: unknown): string {
 export function getErrorCode(error: unknown): string | undefined {
   return error instanceof ApiError ? error.code : undefined;
 }
+
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError && error.isRetryable;
+}

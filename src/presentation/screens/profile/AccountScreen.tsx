@@ -1,7 +1,114 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
 
-// UNBUILT_SCREEN
-export function AccountScreen() {
-  return <Screen header={<Header title="Profile" />} />;
+import { useAddressesQuery } from '../../../data/queries/addresses';
+import { useSignOut } from '../../../data/queries/auth';
+import { useMe, useMeQuery } from '../../../data/queries/me';
+import { useMyShopQuery } from '../../../data/queries/myShop';
+import { useSavedCountQuery } from '../../../data/queries/savedListings';
+import { formatCount } from '../../../domain/text';
+import type { Schemas } from '../../../types/api';
+import { RowGroup } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { TabScreenProps } from '../../navigation/routes';
+import { AccountHeader } from './AccountHeader';
+import { ShortcutTile } from './ShortcutTile';
+
+function summarizeShop({ listingCounts, priceProposalCount }: Schemas['MyShopResponse']): string {
+  return priceProposalCount > 0
+    ? `${formatCount(priceProposalCount, 'price')} to confirm`
+    : `${listingCounts.active.toLocaleString()} active`;
+}
+
+export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
+  const { role } = useMe();
+  const meQuery = useMeQuery();
+  const shopQuery = useMyShopQuery();
+  const savedCountQuery = useSavedCountQuery();
+  const addressesQuery = useAddressesQuery();
+  const signOut = useSignOut();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
+  const savedCount = savedCountQuery.data;
+  useRefetchOnFocus(meQuery);
+  useRefetchOnFocus(shopQuery);
+  useRefetchOnFocus(savedCountQuery);
+
+  return (
+    <Screen
+      background="grouped"
+      onRefresh={() => Promise.all(queries.map(query => query.refetch()))}
+    >
+      <AccountHeader />
+      <Row gap="md" align="stretch">
+        <ShortcutTile
+          icon="store"
+          label="My shop"
+          summary={shopQuery.data && summarizeShop(shopQuery.data)}
+          onPress={() => navigation.navigate('MyShop')}
+        />
+        <ShortcutTile
+          icon="heart"
+          label="Saved"
+          summary={savedCount === undefined ? undefined : formatCount(savedCount, 'item')}
+          onPress={() => navigation.navigate('Saved')}
+        />
+      </Row>
+      {role === 'staff' && (
+        <RowGroup>
+          <ListRow
+            icon="clipboard-check"
+            label="Staff area"
+            description="Verifications, claims, shops and reports"
+            onPress={() => navigation.navigate('StaffHome')}
+          />
+        </RowGroup>
+      )}
+      <RowGroup>
+        <ListRow
+          icon="map-pin"
+          label="Addresses"
+          value={addressesQuery.data?.length ? String(addressesQuery.data.length) : undefined}
+          onPress={() => navigation.navigate('Addresses')}
+        />
+        <ListRow
+          icon="user-x"
+          label="Blocked members"
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
+        <ListRow
+          icon="shield-check"
+          label="How buyer protection works"
+          onPress={() => navigation.navigate('BuyerProtection')}
+        />
+        <ListRow
+          icon="life-buoy"
+          label="Help and privacy"
+          onPress={() => navigation.navigate('Help')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow icon="log-out" label="Sign out" onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon="trash-2"
+          label="Delete account"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      <ConfirmSheet
+        isOpen={isSigningOut}
+        onClose={() => setIsSigningOut(false)}
+        icon="log-out"
+        title="Sign out of Sorella?"
+        message="Your drafts stay on this phone for when you sign in again."
+        confirmLabel="Sign out"
+        isAvailableOffline
+        onConfirm={signOut}
+      />
+    </Screen>
+  );
 }
