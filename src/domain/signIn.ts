@@ -8,12 +8,14 @@ export const CODE_LENGTH = 6;
 export type SignInMode = 'signIn' | 'createAccount';
 
 export function createSignInSchema(mode: SignInMode, region: string) {
-  const emailSchema = z.string().check(
-    z.trim(),
-    z.toLowerCase(),
-    z.minLength(1, 'Enter your email address.'),
-    z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Check this email address.'),
-  );
+  const emailSchema = z
+    .string()
+    .check(
+      z.trim(),
+      z.toLowerCase(),
+      z.minLength(1, 'Enter your email address.'),
+      z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Check this email address.'),
+    );
   return z.object({
     phone: createPhoneSchema(region),
     email: mode === 'createAccount' ? emailSchema : z.string(),

@@ -1,4 +1,7 @@
+/** @jest-environment ./src/testing/TimeZoneEnvironment.js */
+
 import { CONFIG } from '../testing/fixtures';
+import { toCalendarDate } from './dates';
 import { createVerificationSchema } from './verification';
 
 const PHOTO = { fileName: '1.jpg', retention: 'temporary' };
@@ -14,16 +17,36 @@ function parseBirthDate(birthDate) {
   });
 }
 
-it.each([0, 23])('accepts a member on her 18th birthday at local hour %i', hour => {
-  jest.setSystemTime(new Date(2027, 2, 14, hour, 30));
+describe.each([
+  ['Asia/Bangkok', '00:30+07:00'],
+  ['Etc/GMT+8', '23:30-08:00'],
+])('in %s at %s', (timeZone, time) => {
+  beforeEach(() => global.setTimeZone(timeZone));
 
-  expect(parseBirthDate('2009-03-14').data.birthDate).toBe('2009-03-14');
-});
+  it('submits the picked birth date unchanged', () => {
+    const pickedDate = toCalendarDate(new Date(`1995-03-14T${time}`));
 
-it.each([0, 23])('refuses a member the day before her 18th birthday at local hour %i', hour => {
-  jest.setSystemTime(new Date(2027, 2, 13, hour, 30));
+    expect(parseBirthDate(pickedDate).data.birthDate).toBe('1995-03-14');
+  });
 
-  expect(parseBirthDate('2009-03-14').error.issues[0].message).toBe(
-    'You need to be 18 or older to join.',
-  );
+  it('shows a stored birth date unchanged', () => {
+    // The module creates its formatters, and so fixes their time zone, when it is loaded.
+    jest.isolateModules(() => {
+      expect(require('./dates').formatDate('1995-03-14')).toMatch(/\b14\b/);
+    });
+  });
+
+  it('accepts a member on her 18th birthday', () => {
+    jest.setSystemTime(new Date(`2027-03-14T${time}`));
+
+    expect(parseBirthDate('2009-03-14').success).toBe(true);
+  });
+
+  it('refuses a member the day before her 18th birthday', () => {
+    jest.setSystemTime(new Date(`2027-03-13T${time}`));
+
+    expect(parseBirthDate('2009-03-14').error.issues[0].message).toBe(
+      'You need to be 18 or older to join.',
+    );
+  });
 });

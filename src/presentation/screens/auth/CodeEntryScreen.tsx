@@ -97,7 +97,9 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
       />
       <CodeInput code={code} onChange={changeCode} error={codeError} />
       <ErrorNotice
-        error={hasFieldErrors(verification.error) ? null : (verification.error ?? codeRequest.error)}
+        error={
+          hasFieldErrors(verification.error) ? null : (verification.error ?? codeRequest.error)
+        }
       />
       <ResendButton
         key={resendCount}

@@ -4,7 +4,6 @@ import { useAddressesQuery } from '../../../data/queries/addresses';
 import { useSignOut } from '../../../data/queries/auth';
 import { useMe, useMeQuery } from '../../../data/queries/me';
 import { useMyShopQuery } from '../../../data/queries/myShop';
-import { useSavedCountQuery } from '../../../data/queries/savedListings';
 import { formatCount } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
 import { RowGroup } from '../../components/Card';
@@ -27,15 +26,12 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { role } = useMe();
   const meQuery = useMeQuery();
   const shopQuery = useMyShopQuery();
-  const savedCountQuery = useSavedCountQuery();
   const addressesQuery = useAddressesQuery();
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
-  const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
-  const savedCount = savedCountQuery.data;
+  const queries = [meQuery, shopQuery, addressesQuery];
   useRefetchOnFocus(meQuery);
   useRefetchOnFocus(shopQuery);
-  useRefetchOnFocus(savedCountQuery);
 
   return (
     <Screen
@@ -53,7 +49,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ShortcutTile
           icon="heart"
           label="Saved"
-          summary={savedCount === undefined ? undefined : formatCount(savedCount, 'item')}
+          summary="Your favourites"
           onPress={() => navigation.navigate('Saved')}
         />
       </Row>

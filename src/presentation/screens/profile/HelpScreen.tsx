@@ -93,7 +93,12 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   return (
     <Screen header={<Header title="Help and privacy" />} background="grouped">
       <RowGroup>
-        <ListRow icon="mail" label="Email our team" description={supportEmail} onPress={openMailApp} />
+        <ListRow
+          icon="mail"
+          label="Email our team"
+          description={supportEmail}
+          onPress={openMailApp}
+        />
         <ListRow
           icon="shield-check"
           label="A problem with an order"

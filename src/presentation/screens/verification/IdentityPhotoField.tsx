@@ -53,7 +53,11 @@ export function IdentityPhotoField({ control, name }: Props) {
   return (
     <Field hint={hint} error={fieldState.error?.message} style={styles.field}>
       {photo && !isImporting ? (
-        <Touchable aria-label={changeLabel} onPress={openPicker} style={[styles.card, styles.photo]}>
+        <Touchable
+          aria-label={changeLabel}
+          onPress={openPicker}
+          style={[styles.card, styles.photo]}
+        >
           <FormPhotoView photo={photo} />
           <StatusPill label="Change" tone="overlay" icon="camera" />
         </Touchable>

@@ -1,0 +1,18 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** Gives tests a global `setTimeZone`, because Jest hands them only a copy of `process.env`. */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = timeZone => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.initialTimeZone;
+    await super.teardown();
+  }
+};
