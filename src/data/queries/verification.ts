@@ -31,10 +31,10 @@ export function useVerificationQueueQuery() {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['staff', 'verification-queue'],
-    queryFn: ({ pageParam }) =>
-      api
-        .GET('/staff/verification-requests', { params: { query: { cursor: pageParam } } })
-        .then(readData),
+    queryFn: async ({ pageParam }) => {
+      const params = { query: { cursor: pageParam } };
+      return readData(await api.GET('/staff/verification-requests', { params }));
+    },
     ...CURSOR_PAGINATION,
   });
 }

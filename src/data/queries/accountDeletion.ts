@@ -1,0 +1,38 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { isPhotoFile } from '../../domain/photos';
+import { useServices } from '../../services/ServicesContext';
+import { useDraftStore } from '../../store/drafts';
+import { useSession } from '../../store/session';
+import { useApi } from '../api/ApiContext';
+import { readData } from '../api/client';
+import { useInvalidateResources } from './queryClient';
+
+export function useDeletionBlockersQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['orders', 'deletion-blockers'],
+    queryFn: async () => readData(await api.GET('/me/deletion-blockers')).items,
+    staleTime: 0,
+  });
+}
+
+/** Deletes the account on the server, then its drafts, their photos and its session on the phone. */
+export function useDeleteAccountMutation() {
+  const api = useApi();
+  const { photoStore } = useServices();
+  const draftStore = useDraftStore();
+  const endSession = useSession(state => state.endSession);
+  const invalidateResources = useInvalidateResources();
+  return useMutation({
+    mutationFn: () => api.DELETE('/me'),
+    onSuccess: () => {
+      const files = Object.values(draftStore.getState().drafts)
+        .flatMap(draft => draft?.photos ?? [])
+        .filter(isPhotoFile);
+      draftStore.setState({ drafts: {} });
+      return Promise.allSettled([...files.map(file => photoStore.deletePhoto(file)), endSession()]);
+    },
+    onError: () => invalidateResources('orders'),
+  });
+}
