@@ -13,6 +13,7 @@ const dateFormat = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   year: 'numeric',
 });
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'short', year: 'numeric' });
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Returns the local calendar date of `date` as `YYYY-MM-DD`, without passing through UTC. */
@@ -28,6 +29,11 @@ export function parseCalendarDate(calendarDate: string): Date {
 /** Formats a calendar date or a time as in "14 Mar 1995". */
 export function formatDate(isoDate: string): string {
   return dateFormat.format(parseISO(isoDate));
+}
+
+/** Formats as in "Mar 2026". */
+export function formatMonth(isoTime: string): string {
+  return monthFormat.format(parseISO(isoTime));
 }
 
 export function formatTime(isoTime: string): string {

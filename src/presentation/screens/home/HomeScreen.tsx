@@ -1,7 +1,65 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { StyleSheet } from 'react-native';
 
-// UNBUILT_SCREEN
-export function HomeScreen() {
-  return <Screen header={<Header title="Home" />} />;
+import { useForYouListings, useListings } from '../../../data/queries/listings';
+import { EmptyState } from '../../components/EmptyState';
+import { ListingGrid } from '../../components/listings/ListingGrid';
+import { NoListingsYet } from '../../components/listings/NoListingsYet';
+import { ScreenFrame } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Column } from '../../components/Stack';
+import type { TabScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { CategoriesSection } from './CategoriesSection';
+import { HomeHeader } from './HomeHeader';
+
+const SECTION_LABELS = { forYou: 'For you', new: 'New', categories: 'Categories' };
+
+/** For you omits her own listings, so it can be empty while New is not. */
+function EmptyForYou({ onShowNew }: { onShowNew(): void }) {
+  const { data } = useListings('home').query;
+  if (!data?.pages[0].items.length) {
+    return <NoListingsYet />;
+  }
+  return (
+    <EmptyState
+      icon="sparkles"
+      title="Only your items so far"
+      message="When other members list something, you’ll see it here."
+      action={{ label: 'See what’s new', onPress: onShowNew }}
+    />
+  );
 }
+
+function ForYouSection({ onShowNew }: { onShowNew(): void }) {
+  return (
+    <ListingGrid list={useForYouListings()} emptyState={<EmptyForYou onShowNew={onShowNew} />} />
+  );
+}
+
+function NewSection() {
+  return <ListingGrid list={useListings('home')} emptyState={<NoListingsYet />} />;
+}
+
+export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
+  const section = route.params?.section ?? 'forYou';
+  const showSection = (nextSection: typeof section) =>
+    navigation.setParams({ section: nextSection });
+  return (
+    <ScreenFrame
+      header={
+        <Column gap="md" style={styles.header}>
+          <HomeHeader />
+          <SegmentedControl options={SECTION_LABELS} value={section} onChange={showSection} />
+        </Column>
+      }
+    >
+      {section === 'forYou' && <ForYouSection onShowNew={() => showSection('new')} />}
+      {section === 'new' && <NewSection />}
+      {section === 'categories' && <CategoriesSection />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,7 +1,52 @@
+import { useListings, usePublicShopQuery } from '../../../data/queries/listings';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { ListingGrid } from '../../components/listings/ListingGrid';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ScreenFrame } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Row } from '../../components/Stack';
+import type { ScreenProps } from '../../navigation/routes';
+import { radii } from '../../theme';
+import { ShopSummary } from './ShopSummary';
 
-// UNBUILT_SCREEN
-export function ShopScreen() {
-  return <Screen header={<Header title="Shop" />} />;
+function ShopSkeleton() {
+  return (
+    <Skeleton>
+      <Row gap="lg">
+        <SkeletonBlock width={72} height={72} radius={radii.pill} />
+        <SkeletonBlock width="50%" height={20} />
+      </Row>
+      <SkeletonBlock height={62} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+export function ShopScreen({ navigation, route }: ScreenProps<'Shop'>) {
+  const { shopId } = route.params;
+  const shopQuery = usePublicShopQuery(shopId);
+  const { query, refresh } = useListings('shop', { shopId });
+  return (
+    <QueryScreen query={shopQuery} title="Shop" background="plain" skeleton={<ShopSkeleton />}>
+      {shop => (
+        <ScreenFrame header={<Header title="Shop" />}>
+          <ListingGrid
+            list={{ query, refresh: () => Promise.all([refresh(), shopQuery.refetch()]) }}
+            header={<ShopSummary shop={shop} />}
+            emptyState={
+              <EmptyState
+                icon="store"
+                title="Nothing for sale right now"
+                message="New items from this shop will appear here."
+                action={{
+                  label: 'Keep browsing',
+                  onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+                }}
+              />
+            }
+          />
+        </ScreenFrame>
+      )}
+    </QueryScreen>
+  );
 }

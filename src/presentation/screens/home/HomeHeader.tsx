@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { SEARCH_PLACEHOLDER, SearchPill } from '../../components/listings/SearchPill';
+import { LogoMark } from '../../components/LogoMark';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { sizes, spacing } from '../../theme';
+
+export function HomeHeader() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Row gap="sm">
+        <LogoMark size={30} />
+        <Text variant="title" role="heading" aria-label="Sorella" style={styles.fill}>
+          sorella
+        </Text>
+        <IconButton
+          icon="heart"
+          label="Saved items"
+          variant="filled"
+          onPress={() => navigation.navigate('Saved')}
+        />
+      </Row>
+      <SearchPill>
+        <Touchable
+          aria-label="Search"
+          onPress={() => navigation.navigate('Search')}
+          style={styles.searchButton}
+        >
+          <Icon name="search" size={20} color="textMuted" />
+          <Text color="textMuted" numberOfLines={1} style={styles.fill}>
+            {SEARCH_PLACEHOLDER}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon="sliders-horizontal"
+          label="Filters"
+          onPress={() => navigation.navigate('Search', { shouldOpenFilters: true })}
+        />
+      </SearchPill>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  searchButton: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});
