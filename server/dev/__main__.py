@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 
 from dev.app import create_dev_app
 from dev.database import create_alembic_config, drop_database, migrate_database
+from dev.demo.command import has_accounts, seed_database
 from dev.settings import SERVER_DIRECTORY, get_api_port, get_database_url, get_state_directory
 from sorella.core.database import parse_database_url
 from sorella.endpoints import build_openapi_document
@@ -39,6 +40,20 @@ def prepare_database(reset: bool, empty: bool) -> None:
         raise click.ClickException(
             f"MySQL is not usable at DATABASE_URL={parse_database_url(database_url)}: {error.orig}"
         ) from error
+    if not empty and not has_accounts():
+        seed_database()
+
+
+@cli.command("seed")
+def seed_empty_database() -> None:
+    """Add the demo content to a migrated database that has no accounts.
+
+    The files named <category>-*.jpg in DEMO_PHOTO_DIRECTORY, if it is set, replace the
+    listings' pictures.
+    """
+    if has_accounts():
+        raise click.ClickException("The database has accounts: use `prepare --reset`.")
+    seed_database()
 
 
 @cli.command("serve")

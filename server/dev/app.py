@@ -1,5 +1,7 @@
 """The development entry point: the real application with fake services and dev routes."""
 
+from typing import Any
+
 from flask import Flask
 from flask_cors import CORS
 
@@ -12,10 +14,10 @@ from sorella.core.logs import configure_logging
 PREVIEW_ORIGIN_PATTERN = r"^http://(127\.0\.0\.1|localhost):\d+$"
 
 
-def create_dev_app() -> Flask:
+def create_dev_app(**setting_overrides: Any) -> Flask:
     configure_logging()
     database_url = get_database_url()
-    settings = create_dev_settings(database_url)
+    settings = create_dev_settings(database_url, **setting_overrides)
     services = create_fake_services(get_state_directory(database_url), settings.public_url)
     app = create_app(settings, services)
     app.register_blueprint(routes.blueprint)

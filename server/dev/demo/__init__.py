@@ -1,0 +1,1 @@
+"""The demo marketplace: content in data/, pictures in pictures/, and the seed that loads them."""

@@ -1,0 +1,116 @@
+"""Turns the SVG files in pictures/ into the JPEGs that the seed uploads."""
+
+from concurrent.futures import ProcessPoolExecutor
+from dataclasses import dataclass, replace
+from io import BytesIO
+from itertools import cycle, repeat
+from multiprocessing import get_context
+from pathlib import Path
+
+import resvg_py
+from PIL import Image, ImageOps
+
+from dev.demo.content import Crop, DemoContent
+from dev.settings import SERVER_DIRECTORY
+
+PICTURE_DIRECTORY = Path(__file__).parent / "pictures"
+FONT_DIRECTORY = SERVER_DIRECTORY.parent / "assets" / "fonts"
+VIEW_BOX_WIDTH = 500
+HEIGHT_RATIO = 6 / 5
+FULL_FRAME: Crop = (0, 0, VIEW_BOX_WIDTH)
+
+# What the photos show ("listing", "damage", "selfie" or "id-card"), and the key of its entry.
+PhotoKey = tuple[str, str]
+
+
+@dataclass(frozen=True)
+class Picture:
+    """SVG files drawn in order, after `replacements` are applied to their text.
+
+    Each crop gives one photo. `photo_path`, if set, is used in place of the drawing.
+    """
+
+    layers: list[str]
+    replacements: dict[str, str]
+    crops: list[Crop]
+    photo_path: Path | None = None
+
+
+def list_pictures(content: DemoContent) -> dict[PhotoKey, Picture]:
+    pictures = {}
+    for key, listing in content.listings.items():
+        crops = [FULL_FRAME, *content.crops[listing.picture]]
+        pictures["listing", key] = Picture([listing.picture], listing.recolor, crops)
+    for key, order in content.orders.items():
+        if order.claim and (damage := order.claim.damage):
+            listing = content.listings[order.listing]
+            layers = [listing.picture, damage]
+            pictures["damage", key] = Picture(layers, listing.recolor, content.crops[damage])
+    for key, member in content.members.items():
+        if member.application:
+            replacements = {
+                **member.application.recolor,
+                "HOLDER_NAME": member.name,
+                "HOLDER_BIRTH_DATE": f"{member.birth_date:%d %b %Y}",
+            }
+            for scene in ("selfie", "id-card"):
+                layers = ["portrait", member.application.hair, scene]
+                pictures[scene, key] = Picture(layers, replacements, [FULL_FRAME])
+    return pictures
+
+
+def substitute_listing_photos(
+    pictures: dict[PhotoKey, Picture], content: DemoContent, photo_directory: Path
+) -> None:
+    """Give each listing the next `<category>-*.jpg` in `photo_directory`, if there is any."""
+    for category in {listing.category for listing in content.listings.values()}:
+        keys = [key for key, listing in content.listings.items() if listing.category == category]
+        paths = sorted(photo_directory.glob(f"{category}-*.jpg"))
+        for key, path in zip(keys, cycle(paths)):
+            pictures["listing", key] = replace(pictures["listing", key], photo_path=path)
+
+
+def read_svg(name: str) -> str:
+    return (PICTURE_DIRECTORY / f"{name}.svg").read_text(encoding="utf-8")
+
+
+def draw_picture(picture: Picture, width: int) -> Image.Image:
+    if picture.photo_path:
+        photo = ImageOps.exif_transpose(Image.open(picture.photo_path))
+        return ImageOps.fit(photo, (width, round(width * HEIGHT_RATIO)))
+    layers = "".join(map(read_svg, picture.layers))
+    for original, replacement in picture.replacements.items():
+        layers = layers.replace(original, replacement)
+    png = resvg_py.svg_to_bytes(
+        svg_string=read_svg("_shared").replace("</svg>", f"{layers}</svg>"),
+        width=width,
+        skip_system_fonts=True,
+        font_dirs=[str(FONT_DIRECTORY)],
+    )
+    return Image.open(BytesIO(png))
+
+
+def encode_crop(image: Image.Image, crop: Crop) -> bytes:
+    left, top, width = (value * image.width / VIEW_BOX_WIDTH for value in crop)
+    output = BytesIO()
+    image.crop((left, top, left + width, top + width * HEIGHT_RATIO)).save(
+        output, "JPEG", quality=92, subsampling="4:4:4"
+    )
+    return output.getvalue()
+
+
+def render_picture(picture: Picture, width: int) -> list[bytes]:
+    image = draw_picture(picture, width).convert("RGB")
+    return [encode_crop(image, crop) for crop in picture.crops]
+
+
+def render_photos(
+    content: DemoContent, width: int, photo_directory: Path | None
+) -> dict[PhotoKey, list[bytes]]:
+    """Render every picture `width` pixels wide, one process per core."""
+    pictures = list_pictures(content)
+    if photo_directory:
+        substitute_listing_photos(pictures, content, photo_directory)
+    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
+        photos = executor.map(render_picture, pictures.values(), repeat(width))
+        return dict(zip(pictures, photos, strict=True))
