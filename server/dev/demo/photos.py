@@ -18,6 +18,8 @@ FONT_DIRECTORY = SERVER_DIRECTORY.parent / "assets" / "fonts"
 VIEW_BOX_WIDTH = 500
 HEIGHT_RATIO = 6 / 5
 FULL_FRAME: Crop = (0, 0, VIEW_BOX_WIDTH)
+# Rendering time grows with area, so pictures that never appear on Home are drawn smaller.
+SECONDARY_SCALE = 0.7
 
 # What the photos show ("listing", "damage", "selfie" or "id-card"), and the key of its entry.
 PhotoKey = tuple[str, str]
@@ -33,6 +35,7 @@ class Picture:
     layers: list[str]
     replacements: dict[str, str]
     crops: list[Crop]
+    scale: float = 1
     photo_path: Path | None = None
 
 
@@ -40,7 +43,8 @@ def list_pictures(content: DemoContent) -> dict[PhotoKey, Picture]:
     pictures = {}
     for key, listing in content.listings.items():
         crops = [FULL_FRAME, *content.crops[listing.picture]]
-        pictures["listing", key] = Picture([listing.picture], listing.recolor, crops)
+        scale = SECONDARY_SCALE if listing.recolor else 1
+        pictures["listing", key] = Picture([listing.picture], listing.recolor, crops, scale)
     for key, order in content.orders.items():
         if order.claim and (damage := order.claim.damage):
             listing = content.listings[order.listing]
@@ -55,7 +59,7 @@ def list_pictures(content: DemoContent) -> dict[PhotoKey, Picture]:
             }
             for scene in ("selfie", "id-card"):
                 layers = ["portrait", member.application.hair, scene]
-                pictures[scene, key] = Picture(layers, replacements, [FULL_FRAME])
+                pictures[scene, key] = Picture(layers, replacements, [FULL_FRAME], SECONDARY_SCALE)
     return pictures
 
 
@@ -100,14 +104,14 @@ def encode_crop(image: Image.Image, crop: Crop) -> bytes:
 
 
 def render_picture(picture: Picture, width: int) -> list[bytes]:
-    image = draw_picture(picture, width).convert("RGB")
+    image = draw_picture(picture, round(width * picture.scale)).convert("RGB")
     return [encode_crop(image, crop) for crop in picture.crops]
 
 
 def render_photos(
     content: DemoContent, width: int, photo_directory: Path | None
 ) -> dict[PhotoKey, list[bytes]]:
-    """Render every picture `width` pixels wide, one process per core."""
+    """Render every picture, `width` pixels wide at scale 1, one process per core."""
     pictures = list_pictures(content)
     if photo_directory:
         substitute_listing_photos(pictures, content, photo_directory)

@@ -15,7 +15,7 @@ from dev.demo.threads import list_thread_events
 from sorella.scheduler import run_all_jobs
 
 PHOTO_WIDTH = 1200
-JOB_INTERVAL_HOURS = 3
+JOB_INTERVAL_HOURS = 6
 
 
 def seed_marketplace(
