@@ -109,8 +109,12 @@ def rebook_pickup(context: Context, order: Order) -> bool:
 
 
 def make_due_courier_call(context: Context, order: Order) -> None:
-    if order.state is not OrderState.CANCELLED:
+    if order.state in (OrderState.ACCEPTED, OrderState.PICKED_UP):
+        # After a pickup, this fetches a booking whose response was lost.
         book_pickup(context, order)
+        return
+    if order.state is not OrderState.CANCELLED:
+        order.courier_call_due_at = None
         return
     retry_at = context.get_time() + COURIER_RETRY_DELAY
     order.courier_call_due_at = retry_at

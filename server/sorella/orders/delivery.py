@@ -55,7 +55,5 @@ def mark_delivered(context: Context, staff: User, order_id: str) -> Order:
     record_delivery(context, order)
     if order.delivered_at is None:
         raise ConflictError("order_not_in_transit", "This order isn’t on its way to the buyer.")
-    # The parcel has arrived, so a booking that is still being retried is no longer needed.
-    order.courier_call_due_at = None
     record_audit_entry(context, staff.id, "order.mark_delivered", order.id)
     return order

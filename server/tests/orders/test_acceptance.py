@@ -110,9 +110,19 @@ def test_failed_booking_shows_pickup_being_arranged(connect, services, seller, p
     assert (order["state"], order["isPickupBeingArranged"]) == ("accepted", True)
 
 
+def test_worker_books_no_pickup_for_delivered_order(services, create_order, advance_clock):
+    services.courier.set_outcome(BookingOutcome.FAIL)
+    order = create_order(OrderState.DELIVERED)
+    services.courier.set_outcome(BookingOutcome.SUCCEED)
+
+    advance_clock(minutes=5)
+
+    assert services.courier.get_booking(order.id) is None
+
+
 @pytest.mark.parametrize(("outage_minutes", "is_booked"), [(110, True), (120, False)])
 def test_worker_retries_booking_for_two_hours(
-    context, services, create_order, advance_clock, outage_minutes, is_booked
+    services, create_order, advance_clock, outage_minutes, is_booked
 ):
     services.courier.set_outcome(BookingOutcome.FAIL)
     order = create_order(OrderState.ACCEPTED)
