@@ -10,10 +10,8 @@ export function useManagedShopsQuery(managedStatus: 'requested' | 'active') {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['shops', 'managed', managedStatus],
-    queryFn: ({ pageParam }) =>
-      api
-        .GET('/staff/shops', { params: { query: { managedStatus, cursor: pageParam } } })
-        .then(readData),
+    queryFn: async ({ pageParam }) =>
+      readData(await api.GET('/staff/shops', { params: { query: { managedStatus, cursor: pageParam } } })),
     ...CURSOR_PAGINATION,
   });
 }

@@ -1,0 +1,90 @@
+import { createListing } from './support/scenarios';
+import { chooseRowAction, createSeller, fillListingForm, pressButton } from './support/selling';
+import { expect, test } from './support/test';
+
+const SHOP_NAME = 'Second Bloom';
+
+async function createShop(api, managedStatus) {
+  const seller = await createSeller(api);
+  const staff = await api.createAccount({ role: 'staff' });
+  const listing = await createListing(api, seller);
+  await api.send('PATCH', '/shops/mine', { name: SHOP_NAME }, seller);
+  if (managedStatus !== 'none') {
+    await api.send('PUT', '/shops/mine/management', undefined, seller);
+  }
+  if (managedStatus === 'active') {
+    await api.post(`/staff/shops/${listing.shopId}/decide`, { decision: 'approve' }, staff);
+  }
+  return { seller, staff, listing, shopScreen: { screen: 'MyShop', params: { shopId: listing.shopId } } };
+}
+
+test('a seller requests a managed shop and staff approve and open it', async ({ api, openApp }) => {
+  const { seller, staff } = await createShop(api, 'none');
+  const sellerPage = await openApp(seller, { screen: 'MyShop' });
+  await sellerPage.getByRole('switch', { name: 'Manage my shop for me' }).click();
+  await pressButton(sellerPage, 'Send request');
+  await expect(sellerPage.getByRole('switch')).toBeChecked();
+
+  const staffPage = await openApp(staff, { screen: 'ManagedShops' });
+  await pressButton(staffPage, `Approve ${SHOP_NAME}`);
+  await pressButton(staffPage, 'See managed shops');
+  await staffPage.getByRole('button', { name: SHOP_NAME }).click();
+
+  await expect(staffPage.getByText(`Managing ${SHOP_NAME}`)).toBeVisible();
+});
+
+test('staff decline a request with a reason', async ({ api, openApp }) => {
+  const { seller, staff } = await createShop(api, 'requested');
+  const page = await openApp(staff, { screen: 'ManagedShops' });
+
+  await pressButton(page, `Decline ${SHOP_NAME}`);
+  await page.getByRole('radio', { name: 'Team is full' }).click();
+  await pressButton(page, 'Decline request');
+
+  await expect(page.getByText('No requests waiting')).toBeVisible();
+  expect((await api.get('/shops/mine', seller)).managedStatus).toBe('none');
+});
+
+test('a staff listing goes on sale when the seller confirms its price', async ({ api, openApp }) => {
+  const { seller, staff, shopScreen } = await createShop(api, 'active');
+  const staffPage = await openApp(staff, shopScreen);
+  await pressButton(staffPage, 'List an item');
+  await fillListingForm(staffPage, { title: 'Linen shirt', price: '30' });
+  await pressButton(staffPage, 'Send to seller');
+  await expect(staffPage.getByRole('heading', { name: 'Sent to the seller' })).toBeVisible();
+
+  const sellerPage = await openApp(seller, { screen: 'MyShop' });
+  await pressButton(sellerPage, 'Confirm $30.00 for Linen shirt');
+
+  await expect(sellerPage.getByRole('radio', { name: 'Active 2' })).toBeVisible();
+});
+
+test('a staff price that the seller declines changes nothing', async ({ api, openApp }) => {
+  const { seller, staff, shopScreen } = await createShop(api, 'active');
+  const staffPage = await openApp(staff, shopScreen);
+  await chooseRowAction(staffPage, 'Floral sundress', 'Edit');
+  await staffPage.getByRole('textbox', { name: 'Price' }).fill('42');
+  await pressButton(staffPage, 'Save changes');
+  await expect(staffPage.getByText('$42.00 proposed')).toBeVisible();
+
+  const sellerPage = await openApp(seller, { screen: 'MyShop' });
+  await pressButton(sellerPage, 'Decline $42.00 for Floral sundress');
+
+  await expect(sellerPage.getByText('1 price to confirm')).toBeHidden();
+  await expect(sellerPage.getByText('$50.00 · 1 left')).toBeVisible();
+});
+
+test('switching off ends the access of staff who have the shop open', async ({ api, openApp }) => {
+  const { seller, staff, listing, shopScreen } = await createShop(api, 'active');
+  const staffPage = await openApp(staff, shopScreen);
+  await expect(staffPage.getByText('Floral sundress')).toBeVisible();
+  const sellerPage = await openApp(seller, { screen: 'MyShop' });
+  await sellerPage.getByRole('switch').click();
+  await pressButton(sellerPage, 'Switch off');
+  await expect(sellerPage.getByRole('switch')).not.toBeChecked();
+
+  await chooseRowAction(staffPage, 'Floral sundress', 'Pause');
+
+  await expect(staffPage.getByText('No longer available')).toBeVisible();
+  expect((await api.get(`/listings/${listing.id}`, seller)).state).toBe('active');
+});
