@@ -36,7 +36,7 @@ function CategoryField({ form }: FieldsProps) {
   function selectCategory(category: Category) {
     field.onChange(category);
     const condition = getDefaultCondition(category);
-    if (condition && !form.getValues('condition')) {
+    if (condition && (category === 'food' || !form.getValues('condition'))) {
       form.setValue('condition', condition, { shouldValidate: true });
     }
   }
