@@ -8,10 +8,10 @@ export type InventoryAction =
 
 export const INVENTORY_STATE_LABELS: Record<InventoryState, string> = {
   active: 'Active',
+  removed: 'Taken down',
   paused: 'Paused',
   sold_out: 'Sold out',
   draft: 'Drafts',
-  removed: 'Taken down',
 };
 
 /** Returns the count of each state. The draft on the phone, if any, counts as a draft. */

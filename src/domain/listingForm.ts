@@ -93,7 +93,7 @@ export function createListingSchema(config: Config, savedPrepDate = '') {
         z.superRefine((input, context) => {
           const { error } = parseListingPrice(input, config);
           if (error) {
-            context.addIssue(error);
+            context.addIssue({ code: 'custom', message: error });
           }
         }),
       ),

@@ -1,8 +1,10 @@
 import { getErrorCode, getErrorMessage } from '../../../data/api/ApiError';
 import { useDeleteListingMutation } from '../../../data/queries/selling';
 import type { InventoryItem } from '../../../domain/inventory';
+import { getListingEditDraftKey } from '../../../domain/listingForm';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useShowToast } from '../../components/Toast';
+import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 
 interface Props {
   item: InventoryItem;
@@ -15,6 +17,7 @@ interface Props {
 export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
   const showToast = useShowToast();
   const deletion = useDeleteListingMutation(item.id);
+  const deleteEditDraft = useDeleteDraft(getListingEditDraftKey(item.id));
   const canPauseInstead =
     getErrorCode(deletion.error) === 'listing_has_open_orders' && item.state !== 'paused';
 
@@ -26,6 +29,7 @@ export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
   function deleteListing() {
     deletion.mutate(undefined, {
       onSuccess: () => {
+        deleteEditDraft();
         showToast('Listing deleted.');
         closeSheet();
       },

@@ -7,7 +7,6 @@ import type { ListingDraft } from '../../../domain/listingForm';
 import { isPhotoFile } from '../../../domain/photos';
 import { useServices } from '../../../services/ServicesContext';
 import { Divider, RowGroup } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ItemRow } from '../../components/ItemRow';
 import { StatusPill } from '../../components/StatusPill';
@@ -76,7 +75,7 @@ export function LocalDraftRow({ draft, onPress }: { draft: ListingDraft; onPress
         photoUrl={cover && photoStore.getPhotoUri(cover)}
         title={draft.title?.trim() || 'Untitled draft'}
         subtitle="Saved on this phone"
-        action={<Icon name="chevron-right" size={18} color="textMuted" />}
+        status={<StatusPill tone="primary" label="Continue" />}
         onPress={onPress}
       />
     </RowGroup>

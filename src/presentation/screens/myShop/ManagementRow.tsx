@@ -13,7 +13,7 @@ const LABEL = 'Manage my shop for me';
 const DESCRIPTIONS = {
   none: undefined,
   requested: 'Requested. We’ll email you our answer.',
-  active: 'Our team is helping. You confirm every price.',
+  active: 'You confirm every price.',
 };
 const CONFIRMATIONS = {
   none: {

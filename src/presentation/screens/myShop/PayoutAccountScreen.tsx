@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -10,7 +9,7 @@ import { useMe } from '../../../data/queries/me';
 import { createPayoutAccountSchema, type PayoutAccountValues } from '../../../domain/payoutAccount';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
@@ -36,15 +35,11 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
   const lastFour = useEarningsQuery().data?.payoutAccountLastFour;
   const { mutateAsync: savePayoutAccount } = usePayoutAccountMutation();
   const [formError, setFormError] = useState<unknown>(null);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const form = useForm({
     defaultValues: { holderName: useMe().displayName ?? '', accountNumber: '', bankCode: '' },
     resolver: zodResolver(createPayoutAccountSchema(useConfig().limits)),
   });
   const { isDirty, isSubmitting, submitCount } = form.formState;
-
-  // Bank details are never kept as a draft, so leaving asks first.
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setLeaveAction(data.action));
 
   async function saveAccount(values: PayoutAccountValues) {
     setFormError(null);
@@ -111,17 +106,7 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
         icon="lock"
         message="Your details go to our payment provider. Sorella keeps only the last four digits."
       />
-      <ConfirmSheet
-        isOpen={leaveAction !== null}
-        onClose={() => setLeaveAction(null)}
-        icon="landmark"
-        title="Leave without saving?"
-        message="For your safety, bank details aren’t kept as a draft."
-        confirmLabel="Leave"
-        cancelLabel="Keep editing"
-        isAvailableOffline
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-      />
+      <DiscardGuard isEnabled={isDirty && !isSubmitting} title="Discard these details?" message="For your safety, bank details aren’t kept as a draft." />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ function PriceProposal({ item }: { item: InventoryItem }) {
   const change =
     item.state === 'draft'
       ? `New listing at ${price}`
-      : `${formatMoney(item.priceMinor)} to ${price}`;
+      : `From ${formatMoney(item.priceMinor)} to ${price}`;
   const net = formatMoney(priceMinor - calculateFeeMinor(priceMinor));
   return (
     <Column style={styles.proposal}>

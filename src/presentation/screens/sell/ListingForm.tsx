@@ -8,6 +8,7 @@ import { Header } from '../../components/Header';
 import { ManagingBar } from '../../components/ManagingBar';
 import { Screen } from '../../components/Screen';
 import { showFieldErrors } from '../../hooks/formErrors';
+import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import { DetailFields } from './DetailFields';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { ItemFields } from './ItemFields';
@@ -31,7 +32,8 @@ interface Props extends DraftOptions {
 /** The one form that creates and edits a listing. */
 export function ListingForm(props: Props) {
   const { mode, managedShop, baseValues, draftKey, onSubmit, onSaved, onErrorChange } = props;
-  const { form, deleteDraft } = useListingForm(props);
+  const form = useListingForm(props);
+  const deleteDraft = useDeleteDraft(draftKey);
   const { submitCount, isSubmitting } = form.formState;
   const ownAddresses = useAddressesQuery().data;
   const addresses = managedShop?.pickupAddresses ?? ownAddresses;

@@ -9,7 +9,6 @@ import {
   type ListingValues,
 } from '../../../domain/listingForm';
 import { useDraft } from '../../../store/drafts';
-import { useDeletePhotoFiles } from '../../hooks/useDeletePhotoFiles';
 
 export interface DraftOptions {
   /** The values that the draft is laid over. */
@@ -26,7 +25,6 @@ export interface FieldsProps {
 /** A form that starts from its draft and saves it on every change. */
 export function useListingForm({ baseValues, draftKey, buildDraft }: DraftOptions) {
   const { getDraft, saveDraft, clearDraft } = useDraft<ListingDraft>(draftKey);
-  const deletePhotoFiles = useDeletePhotoFiles();
   const [defaultValues] = useState(() => ({ ...baseValues, ...getDraft() }));
   const form = useForm<ListingValues>({
     defaultValues,
@@ -53,10 +51,5 @@ export function useListingForm({ baseValues, draftKey, buildDraft }: DraftOption
     [form],
   );
 
-  function deleteDraft() {
-    deletePhotoFiles(getDraft()?.photos ?? []);
-    clearDraft();
-  }
-
-  return { form, deleteDraft };
+  return form;
 }
