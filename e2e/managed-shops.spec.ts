@@ -1,4 +1,4 @@
-import { createListing } from './support/scenarios';
+import { createListing, createOrder } from './support/scenarios';
 import { chooseRowAction, createSeller, fillListingForm, pressButton } from './support/selling';
 import { expect, test } from './support/test';
 
@@ -15,7 +15,12 @@ async function createShop(api, managedStatus) {
   if (managedStatus === 'active') {
     await api.post(`/staff/shops/${listing.shopId}/decide`, { decision: 'approve' }, staff);
   }
-  return { seller, staff, listing, shopScreen: { screen: 'MyShop', params: { shopId: listing.shopId } } };
+  return {
+    seller,
+    staff,
+    listing,
+    shopScreen: { screen: 'MyShop', params: { shopId: listing.shopId } },
+  };
 }
 
 test('a seller requests a managed shop and staff approve and open it', async ({ api, openApp }) => {
@@ -45,7 +50,10 @@ test('staff decline a request with a reason', async ({ api, openApp }) => {
   expect((await api.get('/shops/mine', seller)).managedStatus).toBe('none');
 });
 
-test('a staff listing goes on sale when the seller confirms its price', async ({ api, openApp }) => {
+test('a staff listing goes on sale when the seller confirms its price', async ({
+  api,
+  openApp,
+}) => {
   const { seller, staff, shopScreen } = await createShop(api, 'active');
   const staffPage = await openApp(staff, shopScreen);
   await pressButton(staffPage, 'List an item');
@@ -87,4 +95,16 @@ test('switching off ends the access of staff who have the shop open', async ({ a
 
   await expect(staffPage.getByText('No longer available')).toBeVisible();
   expect((await api.get(`/listings/${listing.id}`, seller)).state).toBe('active');
+});
+
+test('staff are led to the managed shop whose order is waiting', async ({ api, openApp }) => {
+  const { seller, staff, listing } = await createShop(api, 'active');
+  await createOrder(api, 'paid', { seller, listing });
+  const page = await openApp(staff, { screen: 'ManagedShops' });
+
+  await page.getByRole('tab', { name: 'Managed · 1 order' }).click();
+  await page.getByRole('button', { name: /Second Bloom.*1 order waiting/ }).click();
+  await page.getByRole('button', { name: 'Orders 1 order waiting' }).click();
+
+  await expect(page.getByRole('button', { name: 'Accept Floral sundress' })).toBeVisible();
 });

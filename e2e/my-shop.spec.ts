@@ -113,5 +113,7 @@ test('an account that the bank refuses gets its reason beside the field', async 
   await page.getByRole('textbox', { name: 'Account number' }).fill('12340000');
   await pressButton(page, 'Save account');
 
-  await expect(page.getByRole('alert')).toHaveText('The bank didn’t recognise this account number.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'The bank didn’t recognise this account number.',
+  );
 });

@@ -7,7 +7,11 @@ test('Acceptance check 10: food without a preparation date is blocked with a fie
 }) => {
   const seller = await createSeller(api);
   const page = await openApp(seller, { screen: 'ListingForm' });
-  await fillListingForm(page, { title: 'Lemon cake', category: 'Food & desserts', condition: null });
+  await fillListingForm(page, {
+    title: 'Lemon cake',
+    category: 'Food & desserts',
+    condition: null,
+  });
 
   await pressButton(page, 'Publish');
 

@@ -6,7 +6,10 @@ it.each([
   [{}, ['edit', 'pause', 'delete']],
   [{ state: 'paused' }, ['resume', 'edit', 'delete']],
   [{ state: 'paused', quantity: 0 }, ['restock', 'edit', 'delete']],
-  [{ state: 'paused', category: 'food', hasPrepDatePassed: true }, ['changeDate', 'edit', 'delete']],
+  [
+    { state: 'paused', category: 'food', hasPrepDatePassed: true },
+    ['changeDate', 'edit', 'delete'],
+  ],
   [{ state: 'sold_out', quantity: 0 }, ['restock', 'edit', 'delete']],
   [{ state: 'draft' }, ['publish', 'edit', 'delete']],
   [{ state: 'removed' }, []],

@@ -13,7 +13,10 @@ const VALID_VALUES = {
 };
 
 function listInvalidFields(values, savedPrepDate) {
-  const result = createListingSchema(CONFIG, savedPrepDate).safeParse({ ...VALID_VALUES, ...values });
+  const result = createListingSchema(CONFIG, savedPrepDate).safeParse({
+    ...VALID_VALUES,
+    ...values,
+  });
   return result.error?.issues.map(issue => issue.path[0]) ?? [];
 }
 

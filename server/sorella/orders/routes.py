@@ -13,6 +13,7 @@ from sorella.orders import (
     delivery,
     earnings,
     listing_deletion,
+    managed_shops,
     payouts,
     queries,
 )
@@ -28,6 +29,8 @@ from sorella.orders.schemas import (
     OrderResponse,
     PaymentMethodResponse,
     PayoutAccountRequest,
+    WaitingOrderCount,
+    WaitingOrderCounts,
 )
 from sorella.orders.serialization import build_order_response
 from sorella.payments.gateway import BankAccount
@@ -158,3 +161,16 @@ def cancel_alerted_order(order_id: str) -> None:
 def mark_order_delivered(order_id: str) -> None:
     """Record a delivery that the courier did not report. A disputed order stays disputed."""
     delivery.mark_delivered(get_context(), get_user(), order_id)
+
+
+@blueprint.get("/staff/waiting-orders")
+@define_endpoint(Access.STAFF)
+def count_waiting_orders() -> WaitingOrderCounts:
+    """Count the orders that await acceptance in each managed shop."""
+    counts = managed_shops.count_waiting_orders_by_shop(get_context())
+    return WaitingOrderCounts(
+        items=[
+            WaitingOrderCount(shop_id=shop_id, order_count=order_count)
+            for shop_id, order_count in counts.items()
+        ]
+    )

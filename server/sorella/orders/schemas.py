@@ -229,3 +229,12 @@ class OrderAlert(ApiModel):
 
 class OrderAlertPage(Page[OrderAlert]):
     pass
+
+
+class WaitingOrderCount(ApiModel):
+    shop_id: str
+    order_count: int
+
+
+class WaitingOrderCounts(ApiModel):
+    items: list[WaitingOrderCount]

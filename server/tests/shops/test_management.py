@@ -3,9 +3,11 @@ from sqlalchemy import select
 
 from sorella.accounts.models import VerificationStatus
 from sorella.audit.models import AuditEntry
+from sorella.orders.models import OrderState
 from sorella.shops.counts import count_management_requests
 from sorella.shops.models import ManagedStatus
 from tests.support.factories import create_address, create_listing, create_user
+from tests.support.orders import create_order
 from tests.support.selling import create_managed_shop, list_queued_subjects
 
 APPROVAL = {"decision": "approve"}
@@ -115,3 +117,21 @@ def test_staff_receive_only_the_label_and_city_of_an_address(context, connect, s
     addresses = connect(staff).get(f"/staff/shops/{shop.id}").json["pickupAddresses"]
 
     assert addresses == [{"id": address.id, "label": "Home", "city": "Austin"}]
+
+
+def test_waiting_orders_are_counted_only_for_managed_shops(context, connect, seller, buyer, staff):
+    shop = create_managed_shop(context, seller)
+    create_order(context, buyer, seller, OrderState.PAID)
+    create_order(context, buyer, seller, OrderState.ACCEPTED)
+    create_order(context, buyer, create_user(context), OrderState.PAID)
+
+    items = connect(staff).get("/staff/waiting-orders").json["items"]
+
+    assert items == [{"shopId": shop.id, "orderCount": 1}]
+
+
+def test_staff_queue_counts_waiting_orders(context, connect, seller, buyer, staff):
+    create_managed_shop(context, seller)
+    create_order(context, buyer, seller, OrderState.PAID)
+
+    assert connect(staff).get("/staff/queues").json["managedShops"] == 1

@@ -11,7 +11,9 @@ export function useManagedShopsQuery(managedStatus: 'requested' | 'active') {
   return useInfiniteQuery({
     queryKey: ['shops', 'managed', managedStatus],
     queryFn: async ({ pageParam }) =>
-      readData(await api.GET('/staff/shops', { params: { query: { managedStatus, cursor: pageParam } } })),
+      readData(
+        await api.GET('/staff/shops', { params: { query: { managedStatus, cursor: pageParam } } }),
+      ),
     ...CURSOR_PAGINATION,
   });
 }
@@ -34,5 +36,15 @@ export function useDecideManagementMutation(shopId: string) {
         .POST('/staff/shops/{shop_id}/decide', { params: { path: { shop_id: shopId } }, body })
         .then(readData),
     onSettled: () => invalidateResources('shops', 'staff', 'badges'),
+  });
+}
+
+/** The number of orders that await acceptance, by the id of their managed shop. */
+export function useWaitingOrderCountsQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['orders', 'waiting-counts'],
+    queryFn: async () => readData(await api.GET('/staff/waiting-orders')).items,
+    select: items => new Map(items.map(item => [item.shopId, item.orderCount])),
   });
 }

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useManagedShopsQuery } from '../../../data/queries/managedShops';
+import {
+  useManagedShopsQuery,
+  useWaitingOrderCountsQuery,
+} from '../../../data/queries/managedShops';
+import { formatCount } from '../../../domain/text';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
@@ -10,10 +14,14 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../theme';
 import { ActiveShopCard, RequestCard } from './ShopCards';
 
-const SECTION_LABELS = { requested: 'Requests', active: 'Managed' };
-
 export function ManagedShopsScreen() {
-  const [section, setSection] = useState<keyof typeof SECTION_LABELS>('requested');
+  const [section, setSection] = useState<'requested' | 'active'>('requested');
+  const orderCounts = [...(useWaitingOrderCountsQuery().data?.values() ?? [])];
+  const orderCount = orderCounts.reduce((sum, count) => sum + count, 0);
+  const sectionLabels = {
+    requested: 'Requests',
+    active: orderCount > 0 ? `Managed · ${formatCount(orderCount, 'order')}` : 'Managed',
+  };
   const emptyState =
     section === 'requested' ? (
       <EmptyState
@@ -33,7 +41,7 @@ export function ManagedShopsScreen() {
   return (
     <ScreenFrame header={<Header title="Managed shops" />} background="grouped">
       <View style={styles.sections}>
-        <SegmentedControl options={SECTION_LABELS} value={section} onChange={setSection} />
+        <SegmentedControl options={sectionLabels} value={section} onChange={setSection} />
       </View>
       <PagedList
         key={section}

@@ -19,6 +19,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
+import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
 import { spacing } from '../../theme';
 
 const DECLINE_PRESETS = {
@@ -64,7 +65,11 @@ function ShopSummary({ shop, children }: Props & { children?: ReactNode }) {
 export function ActiveShopCard({ shop }: Props) {
   return (
     <Card>
-      <ShopSummary shop={shop} />
+      <ShopSummary shop={shop}>
+        <Row style={styles.status}>
+          <WaitingOrdersPill shopId={shop.id} />
+        </Row>
+      </ShopSummary>
     </Card>
   );
 }
@@ -149,6 +154,7 @@ export function RequestCard({ shop }: Props) {
 }
 
 const styles = StyleSheet.create({
+  status: { marginTop: spacing.xs },
   request: { gap: spacing.md },
   button: { flexGrow: 1, flexBasis: 120 },
 });

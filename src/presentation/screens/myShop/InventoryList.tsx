@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useInventoryQuery } from '../../../data/queries/myShop';
 import { listPageItems } from '../../../data/queries/pagination';
+import { useInvalidateResources } from '../../../data/queries/queryClient';
 import {
   countByState,
   INVENTORY_STATE_LABELS,
@@ -59,7 +59,7 @@ interface Props extends PropsWithChildren {
 /** A shop's listings by state, under `children`, for its owner or managing staff. */
 export function InventoryList({ shopId, listingCounts, isOwner, children }: Props) {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
   const runIfVerified = useVerificationGate();
   const [state, setState] = useState<InventoryState>('active');
   const query = useInventoryQuery(shopId, state, isOwner);
@@ -78,10 +78,8 @@ export function InventoryList({ shopId, listingCounts, isOwner, children }: Prop
   }
 
   function refetchShop() {
-    return Promise.all([
-      queryClient.invalidateQueries({ queryKey: ['shops'] }),
-      queryClient.invalidateQueries({ queryKey: ['listings'] }),
-    ]);
+    invalidateResources('shops', 'listings', 'orders');
+    return query.refetch({ cancelRefetch: false });
   }
 
   const header = (

@@ -7,6 +7,7 @@ import { ManagingBar } from '../../components/ManagingBar';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
 import { RowsSkeleton } from '../../components/Skeleton';
+import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
 import type { ScreenProps } from '../../navigation/routes';
 import { EarningsCard, EarningsSkeleton } from './EarningsCard';
 import { InventoryList } from './InventoryList';
@@ -68,6 +69,7 @@ function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
               <ListRow
                 icon="package"
                 label="Orders"
+                trailing={<WaitingOrdersPill shopId={shopId} />}
                 onPress={() =>
                   navigation.navigate('ManagedOrders', { shopId, shopName: shop.name })
                 }

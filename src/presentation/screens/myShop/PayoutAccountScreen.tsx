@@ -106,7 +106,11 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
         icon="lock"
         message="Your details go to our payment provider. Sorella keeps only the last four digits."
       />
-      <DiscardGuard isEnabled={isDirty && !isSubmitting} title="Discard these details?" message="For your safety, bank details aren’t kept as a draft." />
+      <DiscardGuard
+        isEnabled={isDirty && !isSubmitting}
+        title="Discard these details?"
+        message="For your safety, bank details aren’t kept as a draft."
+      />
     </Screen>
   );
 }

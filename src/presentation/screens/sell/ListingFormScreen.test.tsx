@@ -114,9 +114,10 @@ describe('a new listing', () => {
     const secondRun = await openForm({ device });
     await pressControl('Publish');
 
-    const keys = filterRequests([...firstRun.requests, ...secondRun.requests], 'POST /listings').map(
-      request => request.headers.get('Idempotency-Key'),
-    );
+    const keys = filterRequests(
+      [...firstRun.requests, ...secondRun.requests],
+      'POST /listings',
+    ).map(request => request.headers.get('Idempotency-Key'));
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
