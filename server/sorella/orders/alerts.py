@@ -1,7 +1,7 @@
 """The staff queue of orders that would otherwise hold someone's money."""
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from sorella.accounts.models import User
 from sorella.audit.entries import record_audit_entry
@@ -48,7 +48,7 @@ def list_open_alerts(context: Context, query: PageQuery) -> OrderAlertPage:
     statement = (
         select(Order)
         .where(Order.alert_at <= context.get_time())
-        .options(joinedload(Order.shop), joinedload(Order.buyer))
+        .options(selectinload(Order.shop), selectinload(Order.buyer))
     )
     page = fetch_page(
         context.session, statement, query, [Order.alert_at, Order.id], is_descending=False

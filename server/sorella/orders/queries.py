@@ -1,7 +1,7 @@
 """Lists and counts a member's orders."""
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from sorella.accounts.models import User
 from sorella.context import Context
@@ -14,11 +14,12 @@ from sorella.shops.ownership import get_accessible_shop
 
 def list_orders(context: Context, user: User, query: OrderListQuery) -> OrderPage:
     """List orders by section, and newest first within each."""
+    # With joins, MySQL can sort all of her orders instead of reading one page of the index.
     statement = select(Order).options(
-        joinedload(Order.shop),
-        joinedload(Order.buyer),
-        joinedload(Order.seller),
-        joinedload(Order.payout),
+        selectinload(Order.shop),
+        selectinload(Order.buyer),
+        selectinload(Order.seller),
+        selectinload(Order.payout),
     )
     is_buying = query.side == "buying" and query.shop_id is None
     if is_buying:
