@@ -30,7 +30,7 @@ body {
   height: 100vh;
   align-items: center;
   justify-content: center;
-  gap: 40px;
+  gap: 32px;
 }
 
 .phone {
@@ -39,6 +39,7 @@ body {
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 32px);
+  margin-left: 24px;
   overflow: clip;
   border-radius: 44px;
   box-shadow:
@@ -108,6 +109,7 @@ body {
   .phone {
     width: 100vw;
     height: 100vh;
+    margin: 0;
     border-radius: 0;
     box-shadow: none;
   }

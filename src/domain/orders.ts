@@ -1,5 +1,5 @@
 import type { Schemas } from '../types/api';
-import { formatDayAndTime, formatTime } from './dates';
+import { formatDay, formatDayAndTime, formatTime } from './dates';
 import { CONDITION_LABELS } from './listings';
 
 export type Order = Schemas['OrderResponse'];
@@ -21,7 +21,9 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
 
 /** Formats as in "Thu, 10:00–12:00". */
 export function formatPickupWindow({ startsAt, endsAt }: Schemas['PickupWindow']): string {
-  return `${formatDayAndTime(startsAt)}–${formatTime(endsAt)}`;
+  // No-break spaces and a word joiner keep the hours together on one line.
+  const hours = `${formatTime(startsAt)}–\u2060${formatTime(endsAt)}`.replace(/\s/g, '\u00a0');
+  return `${formatDay(startsAt)}, ${hours}`;
 }
 
 /** Formats a time for the middle of a sentence, as in "tomorrow, 14:05". */

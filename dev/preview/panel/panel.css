@@ -13,6 +13,7 @@
   --danger: light-dark(#c0263c, #ff97a3);
 
   flex: 0 1 660px;
+  margin-right: 16px;
   height: min(860px, 100vh - 16px);
   overflow-y: auto;
   color: var(--text);
@@ -76,7 +77,7 @@
   }
 
   select {
-    width: 160px;
+    width: 150px;
     padding: 5px 8px;
     border: 1px solid var(--border);
     border-radius: 10px;
@@ -128,7 +129,7 @@
 
   .columns {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(min(290px, 100%), 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(min(250px, 100%), 1fr));
     column-gap: 10px;
     margin-top: 12px;
   }

@@ -21,6 +21,8 @@ import { CheckoutItem } from './CheckoutItem';
 import { PaymentSheet } from './PaymentSheet';
 import { useCheckout } from './useCheckout';
 
+const ADDRESS_PRIVACY_NOTE = 'The seller never sees your address.';
+
 interface Props extends Pick<ScreenProps<'Checkout'>, 'navigation'> {
   listing: Schemas['ListingResponse'];
 }
@@ -93,10 +95,10 @@ export function CheckoutForm({ listing, navigation }: Props) {
       <RowGroup>
         <ListRow
           icon="map-pin"
-          label={
-            address ? `${address.label} · ${formatAddress(address)}` : 'Add a delivery address'
+          label={address ? `Deliver to ${address.label}` : 'Add a delivery address'}
+          description={
+            address ? `${formatAddress(address)}\n${ADDRESS_PRIVACY_NOTE}` : ADDRESS_PRIVACY_NOTE
           }
-          description="The seller never sees your address."
           onPress={() => setOpenSheet('address')}
         />
       </RowGroup>

@@ -3,6 +3,7 @@ import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 import type { usePaymentMethodQuery } from '../../../data/queries/orders';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useShowToast } from '../../components/Toast';
 import { sizes, spacing, useTheme } from '../../theme';
@@ -14,7 +15,7 @@ interface Props {
 
 /** The card on file. It is changed on the provider's own page, so its number never reaches us. */
 export function PaymentMethodRow({ query, isDisabled }: Props) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const showToast = useShowToast();
   const method = query.data;
 
@@ -31,15 +32,24 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
           label={method.label ?? 'No payment method yet'}
           description={method.label ? undefined : 'Add one to pay.'}
           trailing={
-            <Button
-              label={actionLabel}
-              accessibilityLabel={`${actionLabel} payment method`}
-              variant="text"
-              size="compact"
-              isDisabled={isDisabled}
-              onPress={() => openProviderPage(method.managementUrl)}
-              style={styles.action}
-            />
+            isLargeText ? (
+              <IconButton
+                icon={method.label ? 'pencil' : 'plus'}
+                label={`${actionLabel} payment method`}
+                isDisabled={isDisabled}
+                onPress={() => openProviderPage(method.managementUrl)}
+              />
+            ) : (
+              <Button
+                label={actionLabel}
+                accessibilityLabel={`${actionLabel} payment method`}
+                variant="text"
+                size="compact"
+                isDisabled={isDisabled}
+                onPress={() => openProviderPage(method.managementUrl)}
+                style={styles.action}
+              />
+            )
           }
         />
       );

@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../data/api/connection';
 import type { AlertCommand, OrderAlert } from '../../../data/queries/orderAlerts';
 import { formatAge } from '../../../domain/dates';
-import { formatPickupWindow } from '../../../domain/orders';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
 import { ItemRow } from '../../components/ItemRow';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
 import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { TrackingDetails } from '../../components/TrackingDetails';
 import { spacing } from '../../theme';
 import { describeAlert } from './alertDescriptions';
 
@@ -46,10 +45,7 @@ export function AlertCard({ alert, onRequest }: Props) {
         {alert.reason && <Text variant="label">The payment service said: {alert.reason}</Text>}
       </Notice>
       {isInTransit && alert.trackingNo && alert.pickupWindow && (
-        <>
-          <DetailRow label="Tracking number" value={alert.trackingNo} />
-          <DetailRow label="Pickup window" value={formatPickupWindow(alert.pickupWindow)} />
-        </>
+        <TrackingDetails trackingNo={alert.trackingNo} pickupWindow={alert.pickupWindow} />
       )}
       {commands.length > 0 && <OfflineHint />}
       <Row gap="sm" isWrapping style={styles.buttons}>

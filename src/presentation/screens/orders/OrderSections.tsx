@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useFormatMoney } from '../../../data/queries/config';
 import { formatAddress } from '../../../domain/addresses';
-import { formatConditionAndSize, formatPickupWindow, type Order } from '../../../domain/orders';
+import { formatConditionAndSize, type Order } from '../../../domain/orders';
 import { BuyerAmounts, SubtotalRow } from '../../components/BuyerAmounts';
 import { Card, Divider, RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -10,6 +10,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { TrackingDetails } from '../../components/TrackingDetails';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatOrderTitle, getNetLabel } from './orderLabels';
@@ -46,8 +47,7 @@ export function ItemSection({ order }: Props) {
 export function TrackingSection({ order: { state, trackingNo, pickupWindow } }: Props) {
   return trackingNo && pickupWindow && state !== 'cancelled' ? (
     <Card>
-      <DetailRow label="Tracking number" value={trackingNo} />
-      <DetailRow label="Pickup window" value={formatPickupWindow(pickupWindow)} />
+      <TrackingDetails trackingNo={trackingNo} pickupWindow={pickupWindow} />
     </Card>
   ) : null;
 }
