@@ -10,6 +10,7 @@ import {
   type PropsWithChildren,
   useCallback,
   useEffect,
+  useId,
   useRef,
   useState,
 } from 'react';
@@ -122,6 +123,8 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
+  // The portal host renders every sheet in one array, so each key must be unique in the app.
+  const sheetId = useId();
   const [wasOpen, setWasOpen] = useState(isOpen);
   const [isMounted, setIsMounted] = useState(isOpen);
   const [openCount, setOpenCount] = useState(0);
@@ -144,7 +147,7 @@ export function Sheet(props: SheetProps) {
 
   return isMounted ? (
     <Portal>
-      <MountedSheet key={openCount} {...props} />
+      <MountedSheet key={`${sheetId}:${openCount}`} {...props} />
     </Portal>
   ) : null;
 }
