@@ -1,5 +1,5 @@
 import { CLAIM_TEXT } from './support/claims';
-import { createOrder } from './support/scenarios';
+import { createListing, createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
 
 test('a member cannot open the staff area', async ({ api, openApp }) => {
@@ -37,4 +37,26 @@ test('a new claim appears on the staff home and shows its messages', async ({ ap
   await page.getByRole('button', { name: 'Floral sundress' }).click();
   await page.getByRole('button', { name: 'Their messages' }).click();
   await expect(page.getByLabel('Amira: The strap is torn')).toBeVisible();
+});
+
+test('staff find a listing and take it down with a reason that the seller sees', async ({
+  api,
+  openApp,
+}) => {
+  const seller = await api.createAccount();
+  const listing = await createListing(api, seller, { title: 'Designer tote' });
+  await createListing(api, seller, { title: 'Linen napkins' });
+  const page = await openApp(await api.createAccount({ role: 'staff' }), { screen: 'StaffHome' });
+
+  await page.getByRole('button', { name: 'Find a listing' }).click();
+  await page.getByLabel('Search listings').fill('tote');
+  await expect(page.getByText('Linen napkins')).toBeHidden();
+  await page.getByRole('button', { name: 'Take down Designer tote' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The logo is not genuine.');
+  await page.getByRole('button', { name: 'Take down listing' }).click();
+  await expect(page.getByText('Nothing found')).toBeVisible();
+
+  const params = { listingId: listing.id };
+  const sellerPage = await openApp(seller, { screen: 'ListingDetail', params });
+  await expect(sellerPage.getByText('The logo is not genuine.')).toBeVisible();
 });

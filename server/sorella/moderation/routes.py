@@ -2,6 +2,8 @@ from flask import Blueprint
 
 from sorella.core.pagination import PageQuery
 from sorella.endpoints import Access, define_endpoint, get_context, get_user
+from sorella.listings.schemas import ListingCardPage, ListingSearchQuery
+from sorella.listings.search import search_listings
 from sorella.moderation import blocking, queues, reports, sanctions, transcripts
 from sorella.moderation.schemas import (
     BlockPage,
@@ -104,6 +106,13 @@ def decide_report(report_id: str, json: ReportDecisionRequest) -> ReportResponse
     """Dismiss a report, take its listing down, or revoke the member's verification."""
     context, staff = get_context(), get_user()
     return serialize_report(context, reports.decide_report(context, staff, report_id, json), staff)
+
+
+@blueprint.get("/staff/listings")
+@define_endpoint(Access.STAFF)
+def search_listings_as_staff(query: ListingSearchQuery) -> ListingCardPage:
+    """Search active listings, including those that a block hides from the caller."""
+    return search_listings(get_context(), get_user(), query, include_blocked=True)
 
 
 @blueprint.post("/staff/listings/<listing_id>/take-down")

@@ -57,10 +57,20 @@ def test_queue_counts_cover_every_queue(context, connect, staff, buyer, seller, 
     }
 
 
+def test_staff_search_finds_a_listing_that_a_block_hides(connect, staff, listing):
+    client = connect(staff)
+    client.post("/blocks", {"listingId": listing.id})
+
+    items = client.get("/staff/listings?q=sundress").json["items"]
+
+    assert [item["id"] for item in items] == [listing.id]
+
+
 def test_takedown_hides_the_listing_from_members(connect, staff, buyer, listing):
     take_down_listing(connect(staff), listing.id)
 
     assert connect(buyer).get(f"/listings/{listing.id}").status_code == 404
+    assert connect(buyer).get("/listings?q=sundress").json["items"] == []
 
 
 def test_the_seller_sees_and_is_mailed_the_reason(context, connect, staff, seller, listing):

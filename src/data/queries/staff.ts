@@ -47,6 +47,20 @@ export function useReportTranscriptQuery(reportId: string) {
   });
 }
 
+export function useStaffListingSearchQuery(searchText: string) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['staff', 'listings', searchText],
+    queryFn: async ({ pageParam }) =>
+      readData(
+        await api.GET('/staff/listings', {
+          params: { query: { q: searchText || undefined, cursor: pageParam } },
+        }),
+      ),
+    ...CURSOR_PAGINATION,
+  });
+}
+
 export function useTakedownMutation(listingId: string) {
   const api = useApi();
   const invalidateResources = useInvalidateResources();

@@ -10,13 +10,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListingGrid } from '../../components/listings/ListingGrid';
 import { NoListingsYet } from '../../components/listings/NoListingsYet';
+import { SearchField } from '../../components/listings/SearchField';
 import { ScreenFrame } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { FilterSheet } from './FilterSheet';
-import { SearchField } from './SearchField';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useRecentSearches } from './useRecentSearches';
 

@@ -1,7 +1,116 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-// UNBUILT_SCREEN
-export function StaffListingSearchScreen() {
-  return <Screen header={<Header title="StaffListingSearch" />} />;
+import { useFormatMoney } from '../../../data/queries/config';
+import { useStaffListingSearchQuery, useTakedownMutation } from '../../../data/queries/staff';
+import { normalizeLine } from '../../../domain/text';
+import type { Schemas } from '../../../types/api';
+import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { ItemRow } from '../../components/ItemRow';
+import { SearchField } from '../../components/listings/SearchField';
+import { PagedList } from '../../components/PagedList';
+import { ScreenFrame } from '../../components/Screen';
+import { useShowToast } from '../../components/Toast';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { TakedownSheet } from './TakedownSheet';
+
+type Listing = Schemas['ListingCard'];
+
+const DEBOUNCE_MS = 300;
+
+interface ListingTakedownProps {
+  listing: Listing;
+  isOpen: boolean;
+  onClose(): void;
 }
+
+function ListingTakedown({ listing, isOpen, onClose }: ListingTakedownProps) {
+  const showToast = useShowToast();
+  const mutation = useTakedownMutation(listing.id);
+  return (
+    <TakedownSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      listingTitle={listing.title}
+      isBusy={mutation.isPending}
+      error={mutation.error}
+      onConfirm={reason =>
+        mutation.mutate(reason, {
+          onSuccess: () => {
+            onClose();
+            showToast('Listing taken down.');
+          },
+        })
+      }
+    />
+  );
+}
+
+export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListingSearch'>) {
+  const formatMoney = useFormatMoney();
+  const [text, setText] = useState('');
+  const takedownSheet = useSheetSubject<Listing>();
+  const [searchText, setSearchText] = useState('');
+  const query = useStaffListingSearchQuery(searchText);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSearchText(normalizeLine(text)), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <ScreenFrame header={<Header title="Find a listing" />} background="grouped">
+      <View style={styles.field}>
+        <SearchField placeholder="Search listings on sale" value={text} onChangeText={setText} />
+      </View>
+      <PagedList
+        key={searchText}
+        query={query}
+        renderItem={({ item: listing }) => (
+          <RowGroup>
+            <ItemRow
+              photoUrl={listing.thumbnailUrl}
+              title={listing.title}
+              subtitle={`${formatMoney(listing.priceMinor)} · ${listing.shopName}`}
+              onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+              action={
+                <IconButton
+                  icon="eye-off"
+                  variant="filled"
+                  label={`Take down ${listing.title}`}
+                  onPress={() => takedownSheet.open(listing)}
+                />
+              }
+            />
+          </RowGroup>
+        )}
+        emptyState={
+          <EmptyState
+            icon="search-x"
+            tone="neutral"
+            title="Nothing found"
+            message="Only listings that are on sale appear here."
+            action={text ? { label: 'Show all listings', onPress: () => setText('') } : undefined}
+          />
+        }
+      />
+      {takedownSheet.subject && (
+        <ListingTakedown
+          key={takedownSheet.subject.id}
+          listing={takedownSheet.subject}
+          isOpen={takedownSheet.isOpen}
+          onClose={takedownSheet.close}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

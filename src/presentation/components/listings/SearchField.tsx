@@ -1,13 +1,13 @@
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useConfig } from '../../../data/queries/config';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { SEARCH_PLACEHOLDER, SearchPill } from '../../components/listings/SearchPill';
-import { useInputStyles } from '../../components/TextField';
 import { useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useInputStyles } from '../TextField';
+import { SEARCH_PLACEHOLDER, SearchPill } from './SearchPill';
 
-interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'onSubmitEditing'> {
   value: string;
   onChangeText(text: string): void;
 }
