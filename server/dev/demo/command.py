@@ -11,11 +11,13 @@ from sqlalchemy import select
 
 from dev.app import create_dev_app
 from dev.database import delete_all_rows
+from dev.demo.content import load_content
 from dev.demo.seed import seed_marketplace
 from sorella.accounts.models import User
 
 # The seed waits this long for the refund that the fake gateway leaves unconfirmed.
 PROVIDER_TIMEOUT_SECONDS = 2
+FEATURED_MEMBERS = {"Buyer": "amira", "Seller": "noor", "Staff": "maya"}
 
 
 def has_accounts() -> bool:
@@ -46,3 +48,6 @@ def seed_database() -> None:
         runtime.services.state.clear()
         shutil.rmtree(runtime.settings.media_directory, ignore_errors=True)
         raise
+    members = load_content().members
+    for label, key in FEATURED_MEMBERS.items():
+        click.echo(f"  {label:<8} {members[key].phone}  {members[key].name}")

@@ -11,6 +11,8 @@ from sorella.accounts.tokens import issue_token
 
 JOINED_HOURS_AGO = 31 * 24
 MANAGEMENT_REQUEST_HOURS_AGO = {"active": 20 * 24, "requested": 22.5}
+# Changes older than this do not count on the Orders tab's badge.
+ORDERS_VISIT_HOURS_AGO = 6
 
 
 def list_member_events(marketplace: Marketplace) -> Iterator[Event]:
@@ -26,6 +28,8 @@ def list_member_events(marketplace: Marketplace) -> Iterator[Event]:
                 MANAGEMENT_REQUEST_HOURS_AGO[member.shop.managed_status],
                 partial(request_management, marketplace, key, member.shop),
             )
+        if member.shop:
+            yield Event(ORDERS_VISIT_HOURS_AGO, partial(visit_orders_tab, marketplace, key))
 
 
 def register_member(marketplace: Marketplace, key: str) -> None:
@@ -68,6 +72,10 @@ def request_management(marketplace: Marketplace, key: str, shop: DemoShop) -> No
     if shop.managed_status == "active":
         path = f"/staff/shops/{marketplace.shop_ids[key]}/decide"
         marketplace.call_api(REVIEWING_STAFF, "POST", path, {"decision": "approve"})
+
+
+def visit_orders_tab(marketplace: Marketplace, key: str) -> None:
+    marketplace.call_api(key, "POST", "/badges/visits", {"tab": "orders"})
 
 
 def submit_application(marketplace: Marketplace, key: str, application: DemoApplication) -> None:
