@@ -114,3 +114,8 @@ body {
     box-shadow: none;
   }
 }
+
+/* The browser ignores StatusBar, with which the screens on the gradient ask for light content. */
+.phone:has([data-testid='brand-screen']:not([aria-hidden='true'] *)) .status-bar {
+  color: white;
+}

@@ -9,6 +9,7 @@ from sorella.accounts.models import FORMER_MEMBER_NAME, Address, Role, User, Ver
 from sorella.accounts.sign_in import revoke_code
 from sorella.accounts.tokens import revoke_user_tokens
 from sorella.audit.entries import record_audit_entry
+from sorella.badges.models import TabVisit
 from sorella.claims.erasure import erase_claim_content
 from sorella.context import Context
 from sorella.core.errors import ConflictError
@@ -85,7 +86,7 @@ def delete_account(context: Context, user: User) -> None:
     erase_member_content(context, user.id)
     photo_ids = {*erase_claim_content(context, user.id), *list_erasable_photo_ids(context, user)}
     expire_photos(context, photo_ids)
-    for model in (Address, QueuedMail, SavedListing, VerificationRequest):
+    for model in (Address, QueuedMail, SavedListing, TabVisit, VerificationRequest):
         context.session.execute(delete(model).filter_by(user_id=user.id))
     revoke_user_tokens(context, user)
     erase_profile(context, user)

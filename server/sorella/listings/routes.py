@@ -2,8 +2,18 @@ from flask import Blueprint
 
 from sorella.core.pagination import PageQuery
 from sorella.endpoints import Access, define_endpoint, get_context, get_user
-from sorella.listings.saved import add_saved_listing, fetch_saved_listings, remove_saved_listing
-from sorella.listings.schemas import ListingCardPage, ListingResponse, ListingSearchQuery
+from sorella.listings.saved import (
+    add_saved_listing,
+    count_saved_listings,
+    fetch_saved_listings,
+    remove_saved_listing,
+)
+from sorella.listings.schemas import (
+    ListingCardPage,
+    ListingResponse,
+    ListingSearchQuery,
+    SavedListingCount,
+)
 from sorella.listings.search import search_listings
 from sorella.listings.serialization import build_listing_response
 from sorella.listings.visibility import get_visible_listing
@@ -32,6 +42,13 @@ def get_listing(listing_id: str) -> ListingResponse:
 def list_saved_listings(query: PageQuery) -> ListingCardPage:
     """List the caller's saved listings, most recently saved first."""
     return fetch_saved_listings(get_context(), get_user(), query)
+
+
+@blueprint.get("/saved-listings/count")
+@define_endpoint(Access.SIGNED_IN)
+def get_saved_listing_count() -> SavedListingCount:
+    """Count the listings that the caller's saved list shows."""
+    return SavedListingCount(count=count_saved_listings(get_context(), get_user()))
 
 
 @blueprint.put("/saved-listings/<listing_id>")

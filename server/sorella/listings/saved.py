@@ -1,6 +1,6 @@
 """The listings that a member has saved."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.mysql import insert
 
 from sorella.accounts.locking import lock_caller
@@ -18,6 +18,7 @@ from sorella.listings.serialization import CARD_COLUMNS, build_card_page
 from sorella.listings.visibility import IS_SHOP_BLOCKED, PUBLIC_STATES, get_visible_listing
 
 SAVED_ORDER = (SavedListing.created_at, SavedListing.listing_id)
+IS_SHOWN = Listing.state.in_(PUBLIC_STATES) & ~IS_SHOP_BLOCKED
 
 
 def add_saved_listing(context: Context, user: User, listing_id: str) -> None:
@@ -41,7 +42,7 @@ def fetch_saved_listings(context: Context, user: User, query: PageQuery) -> List
         .prefix_with("STRAIGHT_JOIN")
         .join_from(SavedListing, Listing)
         .join(Listing.shop)
-        .where(SavedListing.user_id == user.id, Listing.state.in_(PUBLIC_STATES), ~IS_SHOP_BLOCKED)
+        .where(SavedListing.user_id == user.id, IS_SHOWN)
         .order_by(*(column.desc() for column in SAVED_ORDER))
         .limit(query.limit + 1)
     )
@@ -54,3 +55,14 @@ def fetch_saved_listings(context: Context, user: User, query: PageQuery) -> List
     if len(rows) > query.limit:
         next_cursor = encode_cursor([page_rows[-1].created_at, page_rows[-1].listing_id])
     return build_card_page(context.settings, page_rows, next_cursor)
+
+
+def count_saved_listings(context: Context, user: User) -> int:
+    statement = (
+        select(func.count())
+        .prefix_with("STRAIGHT_JOIN")
+        .join_from(SavedListing, Listing)
+        .join(Listing.shop)
+        .where(SavedListing.user_id == user.id, IS_SHOWN)
+    )
+    return context.session.scalars(statement, {"user_id": user.id}).one()

@@ -73,3 +73,7 @@ class ListingResponse(ApiModel):
     pickup_address_id: str | None
     proposed_price_minor: int | None
     takedown_reason: str | None
+
+
+class SavedListingCount(ApiModel):
+    count: int

@@ -4,6 +4,7 @@ from datetime import date
 import pytest
 from sqlalchemy import select
 
+from dev.fakes.gateway import GatewayOutcome
 from sorella.accounts.models import VerificationStatus
 from sorella.listings.models import SavedListing
 from sorella.media.models import Photo
@@ -70,6 +71,7 @@ def create_history(context, connect, member, counterpart, staff):
     commit_row(
         context, SavedListing(user_id=member.id, listing_id=other_listing.id, created_at=saved_at)
     )
+    client.post("/badges/visits", {"tab": "orders"})
     create_listing(context, member)
     create_photo_url(context, member)
     connect().post("/auth/request-code", {"phone": member.auth_subject})
@@ -210,7 +212,7 @@ def test_payout_blocks_the_seller_until_it_is_sent(context, connect, buyer, sell
 
 
 def test_failed_refund_blocks_the_buyer(context, connect, services, buyer, seller):
-    services.payment_gateway.set_outcome("refund", "decline")
+    services.payment_gateway.set_outcome("refund", GatewayOutcome.DECLINE)
 
     order = create_order(context, buyer, seller, OrderState.CANCELLED)
 

@@ -76,3 +76,15 @@ def test_list_pages_by_most_recently_saved(context, connect, buyer, seller):
         client.put(f"/saved-listings/{listings[index].id}")
 
     assert list_pages(client, "/saved-listings", limit=2) == [["Item 0", "Item 2"], ["Item 1"]]
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_count"), [(ListingState.PAUSED, 1), (ListingState.REMOVED, 0)]
+)
+def test_count_matches_the_list(
+    context, connect, buyer, saved_listing, state, expected_count
+):
+    saved_listing.state = state
+    save_listing(context, saved_listing)
+
+    assert connect(buyer).get("/saved-listings/count").json == {"count": expected_count}

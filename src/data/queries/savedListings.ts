@@ -1,9 +1,16 @@
-import { type Query, type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type Query,
+  type QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useApi } from '../api/ApiContext';
 import { readData } from '../api/client';
 import { CARD_LISTS_KEY, type CardPages, useCardList } from './cardLists';
 import { getListingQueryKey, type Listing } from './listings';
+import { PERSISTED } from './persistence';
 
 interface SavedChange {
   id: string;
@@ -20,6 +27,17 @@ export function useSavedListings() {
     fetchPage: cursor =>
       api.GET('/saved-listings', { params: { query: { cursor } } }).then(readData),
     staleTimeMs: 0,
+  });
+}
+
+/** Always stale, so that Profile refetches it when shown and a heart tap need not. */
+export function useSavedCountQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['listings', 'saved-count'],
+    queryFn: async () => readData(await api.GET('/saved-listings/count')).count,
+    staleTime: 0,
+    ...PERSISTED,
   });
 }
 

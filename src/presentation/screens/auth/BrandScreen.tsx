@@ -18,7 +18,7 @@ export function BrandScreen({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View testID="brand-screen" style={[styles.screen, { paddingTop: insets.top }]}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
       <BrandGradient style={styles.gradient} />
       <OfflineBanner />

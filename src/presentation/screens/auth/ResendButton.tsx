@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -11,7 +13,7 @@ interface Props {
 }
 
 /** Counts down from when it is mounted. It reads the clock, because timers pause in the background. */
-export function ResendButton({ isDisabled, ...buttonProps }: Props) {
+export function ResendButton(buttonProps: Props) {
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
 
   useEffect(() => {
@@ -23,12 +25,14 @@ export function ResendButton({ isDisabled, ...buttonProps }: Props) {
     return () => clearInterval(timer);
   }, []);
 
-  return (
-    <Button
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      variant="text"
-      isDisabled={isDisabled || remainingSeconds > 0}
-      {...buttonProps}
-    />
+  return remainingSeconds > 0 ? (
+    <Text color="textMuted" align="center" style={styles.countdown}>
+      You can ask for a new code in {remainingSeconds} s
+    </Text>
+  ) : (
+    <Button label="Send a new code" variant="text" {...buttonProps} />
   );
 }
+
+// As tall as the button that replaces it.
+const styles = StyleSheet.create({ countdown: { paddingVertical: 11 } });

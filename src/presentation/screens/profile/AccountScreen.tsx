@@ -4,17 +4,20 @@ import { useAddressesQuery } from '../../../data/queries/addresses';
 import { useSignOut } from '../../../data/queries/auth';
 import { useMe, useMeQuery } from '../../../data/queries/me';
 import { useMyShopQuery } from '../../../data/queries/myShop';
+import { useSavedCountQuery } from '../../../data/queries/savedListings';
 import { formatCount } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme';
 import { AccountHeader } from './AccountHeader';
 import { ShortcutTile } from './ShortcutTile';
+import { StaffAreaRow } from './StaffAreaRow';
 
 function summarizeShop({ listingCounts, priceProposalCount }: Schemas['MyShopResponse']): string {
   return priceProposalCount > 0
@@ -26,12 +29,16 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { role } = useMe();
   const meQuery = useMeQuery();
   const shopQuery = useMyShopQuery();
+  const savedCountQuery = useSavedCountQuery();
   const addressesQuery = useAddressesQuery();
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
-  const queries = [meQuery, shopQuery, addressesQuery];
+  const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
+  const TileLayout = useTheme().isLargeText ? Column : Row;
+  const savedCount = savedCountQuery.data;
   useRefetchOnFocus(meQuery);
   useRefetchOnFocus(shopQuery);
+  useRefetchOnFocus(savedCountQuery);
 
   return (
     <Screen
@@ -39,7 +46,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
       onRefresh={() => Promise.all(queries.map(query => query.refetch()))}
     >
       <AccountHeader />
-      <Row gap="md" align="stretch">
+      <TileLayout gap="md" align="stretch">
         <ShortcutTile
           icon="store"
           label="My shop"
@@ -49,20 +56,11 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ShortcutTile
           icon="heart"
           label="Saved"
-          summary="Your favourites"
+          summary={savedCount === undefined ? undefined : formatCount(savedCount, 'item')}
           onPress={() => navigation.navigate('Saved')}
         />
-      </Row>
-      {role === 'staff' && (
-        <RowGroup>
-          <ListRow
-            icon="clipboard-check"
-            label="Staff area"
-            description="Verifications, claims, shops and reports"
-            onPress={() => navigation.navigate('StaffHome')}
-          />
-        </RowGroup>
-      )}
+      </TileLayout>
+      {role === 'staff' && <StaffAreaRow />}
       <RowGroup>
         <ListRow
           icon="map-pin"

@@ -48,7 +48,7 @@ function BlockerRow({ blocker }: { blocker: Schemas['DeletionBlocker'] }) {
       photoUrl={blocker.thumbnailUrl}
       title={blocker.title}
       subtitle={BLOCKER_EXPLANATIONS[blocker.type]}
-      action={<Icon name="chevron-right" size={18} color="textMuted" />}
+      status={<Icon name="chevron-right" size={18} color="textMuted" />}
       onPress={openResolution}
     />
   );

@@ -7,6 +7,7 @@ import { SkeletonBlock } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../theme';
 
 interface Props {
   icon: IconName;
@@ -18,7 +19,7 @@ interface Props {
 
 export function ShortcutTile({ icon, label, summary, onPress }: Props) {
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable onPress={onPress} style={!useTheme().isLargeText && styles.tile}>
       <Card style={styles.card}>
         <IconCircle icon={icon} />
         <Column>

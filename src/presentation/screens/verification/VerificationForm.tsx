@@ -18,6 +18,7 @@ import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
+import { hasFieldErrors } from '../../hooks/formErrors';
 import { useTheme } from '../../theme';
 import { IdentityPhotoField } from './IdentityPhotoField';
 import { useVerificationForm } from './useVerificationForm';
@@ -42,7 +43,7 @@ export function VerificationForm() {
       submitCount={formState.submitCount}
       footer={
         <>
-          <ErrorNotice error={submissionError} />
+          <ErrorNotice error={hasFieldErrors(submissionError) ? null : submissionError} />
           <OfflineHint />
           <Button
             label={isRetryableError(submissionError) ? 'Retry' : 'Submit for review'}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../data/api/connection';
@@ -23,6 +23,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ApplicantDetails } from './ApplicantDetails';
 
 const TITLE = 'Review member';
+// The next request opens under the same button, which a double tap must not approve unseen.
+const APPROVAL_DELAY_MS = 800;
 
 const REJECT_PRESETS = {
   'ID unclear': 'We couldn’t read your ID. Take it again in good light, with all four corners.',
@@ -69,9 +71,15 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
   const showToast = useShowToast();
   const decision = useDecideVerificationMutation(request.id);
   const [isRejecting, setIsRejecting] = useState(false);
+  const [isApprovalEnabled, setIsApprovalEnabled] = useState(false);
   const isOwnRequest = request.userId === useMe().id;
   const canDecide = request.status === 'pending' && !isOwnRequest;
   const openNextRequest = () => onAdvance(request.nextRequestId);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsApprovalEnabled(true), APPROVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function decideRequest(body: Schemas['VerificationDecision']) {
     decision.mutate(body, {
@@ -98,7 +106,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
         <Button
           label="Approve"
           isBusy={decision.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || !isApprovalEnabled}
           onPress={() => decideRequest({ decision: 'approve' })}
           style={styles.button}
         />
