@@ -8,7 +8,7 @@ from collections import Counter
 from typing import Annotated, Any, NamedTuple
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, bindparam, case, select, tuple_
+from sqlalchemy import Select, bindparam, case, select, tuple_, union_all
 
 from sorella.accounts.models import Address, User
 from sorella.context import Context
@@ -19,6 +19,7 @@ from sorella.listings.search import MAX_SORT_KEY, SortKey
 from sorella.listings.search_index import build_city_token
 from sorella.listings.serialization import CARD_COLUMNS, build_card_page
 from sorella.listings.visibility import IS_SHOP_BLOCKED, USER_ID
+from sorella.orders.models import Order
 from sorella.shops.models import Shop
 
 CATEGORY_BOOST = 100
@@ -38,12 +39,16 @@ class FeedPosition(NamedTuple):
 
 FEED_CURSOR = TypeAdapter(FeedPosition)
 
-SELECT_RECENT_CATEGORIES = (
+SELECT_RECENT_CATEGORIES = union_all(
     select(Listing.category)
     .join_from(SavedListing, Listing)
     .where(SavedListing.user_id == USER_ID)
     .order_by(SavedListing.created_at.desc())
-    .limit(RECENT_ACTIVITY_COUNT)
+    .limit(RECENT_ACTIVITY_COUNT),
+    select(Order.category)
+    .where(Order.buyer_id == USER_ID, Order.paid_at.is_not(None))
+    .order_by(Order.updated_at.desc())
+    .limit(RECENT_ACTIVITY_COUNT),
 )
 SELECT_HOME_CITY = select(Address.city).where(Address.user_id == USER_ID, Address.is_default)
 

@@ -25,7 +25,7 @@ from sorella.listings.serialization import build_card_page
 # The rows read to estimate how common a token is.
 SAMPLE_ROW_COUNT = 100
 # The estimated rows after which a request stops, returning what it has found and a cursor.
-SCAN_ROW_LIMIT = 10_000
+SCAN_ROW_LIMIT = 6_000
 
 MAX_SORT_KEY = 2**62
 SortKey = Annotated[int, Field(ge=0, le=MAX_SORT_KEY)]
@@ -86,8 +86,8 @@ def search_listings(
         return ListingCardPage(items=[], next_cursor=None)
     terms = word_terms + build_filter_terms(query) or [ALL_LISTINGS_TERM]
 
-    # The rows of a lone term fill a page at once, so there is no scan to choose or to bound.
-    if len(terms) == 1 and not has_price_filter(query):
+    # Every row of a lone filter's token matches, so there is no scan to choose or to bound.
+    if len(terms) == 1 and not word_terms and not has_price_filter(query):
         plan = ScanPlan(terms[0], min_key=0)
     else:
         plan = plan_scan(context.session, terms, before_key)

@@ -3,8 +3,10 @@ import random
 import pytest
 
 from sorella.feed import for_you
+from sorella.orders.models import OrderState
 from tests.support.factories import create_address, create_listing
 from tests.support.listings import block_member, list_titles
+from tests.support.orders import order_listing
 
 PATH = "/feed/for-you"
 
@@ -42,6 +44,16 @@ def test_saved_category_outranks_home_city(context, connect, buyer, listings):
     client.put(f"/saved-listings/{listings['Atlas'].id}")
 
     assert list_titles(client, PATH) == ["Novel", "Atlas", "Candle", "Dress"]
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_title"), [(OrderState.PAID, "Atlas"), (OrderState.PENDING_PAYMENT, "Dress")]
+)
+def test_bought_category_ranks_first(context, connect, buyer, listings, state, expected_title):
+    create_address(context, buyer, city="Houston")
+    order_listing(context, buyer, listings["Novel"], state)
+
+    assert list_titles(connect(buyer), PATH)[0] == expected_title
 
 
 def test_saving_between_pages_keeps_the_order(connect, buyer, listings):

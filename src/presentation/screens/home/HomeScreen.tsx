@@ -16,7 +16,10 @@ const SECTION_LABELS = { forYou: 'For you', new: 'New', categories: 'Categories'
 
 /** For you omits her own listings, so it can be empty while New is not. */
 function EmptyForYou({ onShowNew }: { onShowNew(): void }) {
-  const { data } = useListings('home').query;
+  const { data, isLoading } = useListings('home').query;
+  if (isLoading) {
+    return null;
+  }
   if (!data?.pages[0].items.length) {
     return <NoListingsYet />;
   }

@@ -7,8 +7,11 @@ import { getErrorCode } from '../../../data/api/ApiError';
 import { useIsOnline } from '../../../data/api/connection';
 import type { ListingCard } from '../../../data/queries/cardLists';
 import { type Listing, useCachedCard, useListingQuery } from '../../../data/queries/listings';
+import { Button } from '../../components/Button';
 import { LoadFailure } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/Offline';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -25,11 +28,20 @@ import { ListingTopBar } from './ListingTopBar';
 import { PhotoCarousel, SUMMARY_OVERLAP } from './PhotoCarousel';
 
 function PendingDetails({ query }: { query: UseQueryResult<Listing> }) {
-  return query.isError || query.isPaused ? (
-    <LoadFailure error={query.error} onRetry={query.refetch} />
-  ) : (
-    <DetailSkeleton />
-  );
+  if (!useIsOnline()) {
+    return (
+      <Notice tone="neutral" icon="wifi-off" message="The rest will load once you’re online." />
+    );
+  }
+  if (query.isError) {
+    return (
+      <>
+        <ErrorNotice error={query.error} />
+        <Button label="Retry" variant="secondary" size="compact" onPress={query.refetch} />
+      </>
+    );
+  }
+  return <DetailSkeleton />;
 }
 
 interface PageProps {
@@ -86,12 +98,15 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   }
   return (
     <Screen header={<Header title="Listing" />} background="grouped">
-      {query.isLoading && (
+      {query.isError || query.isPaused ? (
+        <LoadFailure error={query.error} onRetry={query.refetch} />
+      ) : (
         <Skeleton>
-          <SkeletonBlock height={320} radius={radii.card} />
+          <SkeletonBlock height={380} radius={radii.card} />
+          <SkeletonBlock height={120} radius={radii.card} />
+          <SkeletonBlock height={68} radius={radii.card} />
         </Skeleton>
       )}
-      <PendingDetails query={query} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useFormatMoney, useConfig } from '../../../data/queries/config';
+import { useConfig, useFormatMoney } from '../../../data/queries/config';
 import type { Listing } from '../../../data/queries/listings';
 import { formatDate, formatDay } from '../../../domain/dates';
 import { CATEGORY_LABELS } from '../../../domain/listings';

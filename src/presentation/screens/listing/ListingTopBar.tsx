@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { ListingCard } from '../../../data/queries/cardLists';
 import type { Listing } from '../../../data/queries/listings';
@@ -10,15 +11,33 @@ import { SaveButton } from '../../components/listings/SaveButton';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook, spacing, useTheme } from '../../theme';
 
-/** The scroll offsets between which the bar turns from clear to solid. */
-const FADE_OFFSETS = [160, 260];
+const SOLID_BAR_SCROLL_OFFSET = 180;
 
 interface Props {
   listing: Listing | ListingCard;
   scrollOffset: SharedValue<number>;
   topInset: number;
+}
+
+/** Keeps the status bar legible on a photo of any color. */
+function StatusBarScrim() {
+  const { background } = useTheme().colors;
+  const gradientId = useId().replace(/\W/g, '');
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, useStyles().scrim]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={background} stopOpacity={0.75} />
+            <Stop offset={1} stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
 }
 
 /** Buttons that float on the photo, and gain a solid bar as the photo scrolls away. */
@@ -27,13 +46,13 @@ export function ListingTopBar({ listing, scrollOffset, topInset }: Props) {
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_OFFSETS, [0, 1], 'clamp'),
+    opacity: withTiming(scrollOffset.get() > SOLID_BAR_SCROLL_OFFSET ? 1 : 0, { duration: 160 }),
   }));
   const isLoaded = 'shop' in listing;
   const isOwner = isLoaded && listing.isOwner;
   return (
     <Row gap="sm" style={[styles.bar, { paddingTop: topInset + spacing.xs }]}>
-      <View style={[styles.statusBarScrim, { height: topInset }]} />
+      {topInset > 0 && <StatusBarScrim />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton icon="chevron-left" label="Back" variant="floating" onPress={navigation.goBack} />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
@@ -71,15 +90,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  // Keeps the status bar legible on a photo of any color.
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0.45,
-    backgroundColor: colors.background,
-  },
+  scrim: { pointerEvents: 'none' },
   background: { backgroundColor: colors.card, pointerEvents: 'none' },
   title: { flex: 1, paddingLeft: spacing.xs, pointerEvents: 'none' },
 }));

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Photo } from '../../components/Photo';
 import { StatusPill } from '../../components/StatusPill';
@@ -9,6 +10,8 @@ import { sizes, spacing } from '../../theme';
 
 /** How far the summary card reaches over the bottom of the photos. */
 export const SUMMARY_OVERLAP = 40;
+
+const SWIPE_THRESHOLD = 10;
 
 interface Props {
   /** The cached card's photo, shown until the first of `photoUrls` has loaded over it. */
@@ -18,21 +21,34 @@ interface Props {
 
 /** Leaves vertical drags to the page's scroll view. */
 function restrictToHorizontalPan(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-10, 10]).failOffsetY([-10, 10]);
+  const range: [number, number] = [-SWIPE_THRESHOLD, SWIPE_THRESHOLD];
+  gesture.activeOffsetX(range).failOffsetY(range);
 }
 
 export function PhotoCarousel({ thumbnailUrl, photoUrls }: Props) {
   const navigation = useNavigation();
+  const { width } = useSafeAreaFrame();
+  const size = { width, height: Math.round(width / sizes.cardPhotoAspectRatio) };
   const [snappedIndex, setSnappedIndex] = useState(0);
   // An edit can remove the photo that is showing.
   const photoNumber = Math.min(snappedIndex + 1, photoUrls.length);
+  const pressStartX = useRef(0);
+
+  function enlargePhoto(index: number, { nativeEvent }: GestureResponderEvent) {
+    // The photo moves with the finger, so a swipe also ends inside it.
+    const isSwipe = Math.abs(nativeEvent.pageX - pressStartX.current) > SWIPE_THRESHOLD;
+    if (!isSwipe) {
+      navigation.navigate('PhotoViewer', { urls: photoUrls, index });
+    }
+  }
+
   return (
-    <View style={styles.frame}>
+    <View style={size}>
       <Photo uri={thumbnailUrl} style={StyleSheet.absoluteFill} />
       {photoUrls.length > 0 && (
         <Carousel
           data={photoUrls}
-          style={styles.fill}
+          style={size}
           scrollEnabled={photoUrls.length > 1}
           overscrollEnabled={false}
           renderWindowSize={3}
@@ -42,7 +58,10 @@ export function PhotoCarousel({ thumbnailUrl, photoUrls }: Props) {
             <Pressable
               role="button"
               aria-label={`Enlarge photo ${index + 1} of ${photoUrls.length}`}
-              onPress={() => navigation.navigate('PhotoViewer', { urls: photoUrls, index })}
+              onPressIn={event => {
+                pressStartX.current = event.nativeEvent.pageX;
+              }}
+              onPress={event => enlargePhoto(index, event)}
               style={styles.fill}
             >
               <Photo uri={item} style={index === 0 ? styles.coverPhoto : styles.fill} />
@@ -60,7 +79,6 @@ export function PhotoCarousel({ thumbnailUrl, photoUrls }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: sizes.cardPhotoAspectRatio },
   fill: { flex: 1 },
   coverPhoto: { flex: 1, backgroundColor: 'transparent' },
   counter: {
