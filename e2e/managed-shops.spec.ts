@@ -85,7 +85,9 @@ test('a staff price that the seller declines changes nothing', async ({ api, ope
 test('switching off ends the access of staff who have the shop open', async ({ api, openApp }) => {
   const { seller, staff, listing, shopScreen } = await createShop(api, 'active');
   const staffPage = await openApp(staff, shopScreen);
-  await expect(staffPage.getByText('Floral sundress')).toBeVisible();
+  await expect(
+    staffPage.getByRole('button', { name: 'Options for Floral sundress' }),
+  ).toBeVisible();
   const sellerPage = await openApp(seller, { screen: 'MyShop' });
   await sellerPage.getByRole('switch').click();
   await pressButton(sellerPage, 'Switch off');

@@ -1,5 +1,5 @@
 import { CONFIG } from '../testing/fixtures';
-import { BLANK_LISTING_VALUES, createListingSchema } from './listingForm';
+import { BLANK_LISTING_VALUES, buildNewListingDraft, createListingSchema } from './listingForm';
 import { getRelativeDate } from './prepDate';
 
 const VALID_VALUES = {
@@ -45,4 +45,26 @@ it('accepts a past date that an edit leaves unchanged', () => {
 
 it('ignores the date outside the food category', () => {
   expect(listInvalidFields({ category: 'books', prepDate: '' })).toEqual([]);
+});
+
+describe('buildNewListingDraft', () => {
+  const previous = { ...VALID_VALUES, idempotencyKey: 'key-1' };
+
+  it('keeps the idempotency key when text changes', () => {
+    const draft = buildNewListingDraft({ ...VALID_VALUES, price: '20' }, previous);
+
+    expect(draft.idempotencyKey).toBe('key-1');
+  });
+
+  it('replaces the idempotency key when a photo is removed', () => {
+    const draft = buildNewListingDraft({ ...VALID_VALUES, photos: [] }, previous);
+
+    expect(draft.idempotencyKey).not.toBe('key-1');
+  });
+
+  it('keeps no draft of a category alone', () => {
+    const values = { ...BLANK_LISTING_VALUES, category: 'books' };
+
+    expect(buildNewListingDraft(values, undefined)).toBeUndefined();
+  });
 });

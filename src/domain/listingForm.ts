@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Config, Schemas } from '../types/api';
+import { createIdempotencyKey } from './idempotency';
 import { CATEGORIES, type Category, type Condition } from './listings';
 import { formatMoney } from './money';
 import { type FormPhoto, getPhotoKey } from './photos';
@@ -130,9 +131,27 @@ export function toListingValues(listing: Schemas['ListingResponse']): ListingVal
 }
 
 /** Returns whether she has entered anything worth keeping as a draft. */
-export function hasListingContent(values: ListingValues): boolean {
+function hasListingContent(values: ListingValues): boolean {
   const { photos, title, price, size, description } = values;
   return photos.length > 0 || [title, price, size, description].some(text => text.trim() !== '');
+}
+
+/**
+ * Returns the draft of a new listing. Removing a photo may start a different item, which gets a
+ * new idempotency key so that it never replaces a listing published from `previous`.
+ */
+export function buildNewListingDraft(
+  values: ListingValues,
+  previous: ListingDraft | undefined,
+): ListingDraft | undefined {
+  if (!hasListingContent(values)) {
+    return undefined;
+  }
+  const isSameItem = previous?.photos && previous.photos.length <= values.photos.length;
+  return {
+    ...values,
+    idempotencyKey: isSameItem ? previous.idempotencyKey : createIdempotencyKey(),
+  };
 }
 
 function toComparableValues(values: ListingValues) {

@@ -7,8 +7,10 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// Reanimated logs this for every dependency array in the bottom sheet's own hooks.
-const IGNORED_WARNING = /Dependencies should only be used on the web/;
+// Reanimated logs the first for every dependency array in the bottom sheet's own hooks. The bottom
+// sheet logs the second because the test renderer has no native view handles.
+const IGNORED_WARNING =
+  /Dependencies should only be used on the web|Couldn't find the scrollable node handle id/;
 
 let consoleMessages = [];
 

@@ -52,7 +52,11 @@ def create_listing(
     )
     require_approved_owner(shop, actor)
     if idempotency_key and (listing := find_listing_by_key(context, shop.id, idempotency_key)):
-        return listing
+        if listing.state is not ListingState.REMOVED:
+            return listing
+        # A draft can outlive the listing that it created, and may then be published again.
+        listing.idempotency_key = None
+        save_listing(context, listing)
 
     is_owner = actor.id == shop.owner_id
     listing = Listing(

@@ -51,6 +51,16 @@ def test_concurrent_requests_with_one_key_create_one_listing(context, connect, s
     assert {response.json["id"] for response in responses} == {listing_id}
 
 
+def test_key_of_a_deleted_listing_publishes_a_new_one(context, connect, seller):
+    client, body = connect(seller), build_listing_body(context, seller)
+    deleted_id = client.post("/listings", body, headers=IDEMPOTENCY_HEADERS).json["id"]
+    client.delete(f"/listings/{deleted_id}")
+
+    listing = client.post("/listings", body, headers=IDEMPOTENCY_HEADERS).json
+
+    assert (listing["id"] == deleted_id, listing["state"]) == (False, "active")
+
+
 def test_idempotency_key_is_scoped_to_the_shop(context, connect, seller, buyer):
     first, second = (
         connect(user).post(

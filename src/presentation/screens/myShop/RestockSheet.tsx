@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getErrorCode, getErrorMessage } from '../../../data/api/ApiError';
 import { useIsOnline } from '../../../data/api/connection';
 import { useConfig } from '../../../data/queries/config';
 import { useRestockMutation } from '../../../data/queries/selling';
@@ -42,6 +43,13 @@ function RestockForm({ item, onClose }: Omit<Props, 'isOpen'>) {
         onSuccess: () => {
           showToast(isOnSale ? 'Changes saved.' : 'Back on sale.');
           onClose();
+        },
+        onError: error => {
+          // The listing may have moved to another state, so she starts again from the fresh list.
+          if (getErrorCode(error) === 'quantity_changed') {
+            showToast(getErrorMessage(error));
+            onClose();
+          }
         },
       },
     );

@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { useCreateListingMutation, useUpdateListingMutation } from '../../../data/queries/selling';
 import { useResolvePhotoUrls } from '../../../data/queries/uploads';
-import { createIdempotencyKey } from '../../../domain/idempotency';
 import {
   BLANK_LISTING_VALUES,
   buildCreateRequest,
+  buildNewListingDraft,
   buildUpdateRequest,
   getDefaultCondition,
   getNewListingDraftKey,
-  hasListingContent,
   type ListingDraft,
   type ListingValues,
   pickUnpublishedValues,
@@ -28,11 +27,6 @@ export function NewListing({ managedShop }: { managedShop?: Schemas['ManagedShop
   const [baseValues, setBaseValues] = useState(BLANK_LISTING_VALUES);
   const [published, setPublished] = useState<Schemas['ListingResponse'] | null>(null);
   const [error, setError] = useState<unknown>(null);
-
-  function buildDraft(values: ListingValues): ListingDraft | undefined {
-    const idempotencyKey = getDraft()?.idempotencyKey ?? createIdempotencyKey();
-    return hasListingContent(values) ? { ...values, idempotencyKey } : undefined;
-  }
 
   async function publishListing(values: ListingValues) {
     const idempotencyKey = getDraft()?.idempotencyKey;
@@ -66,7 +60,7 @@ export function NewListing({ managedShop }: { managedShop?: Schemas['ManagedShop
       managedShop={managedShop}
       baseValues={baseValues}
       draftKey={draftKey}
-      buildDraft={buildDraft}
+      buildDraft={values => buildNewListingDraft(values, getDraft())}
       onSubmit={publishListing}
       onSaved={setPublished}
       error={error}
