@@ -37,7 +37,9 @@ export function InventoryRow({ item, isFirst, isLast, onOpenMenu }: Props) {
   const formatMoney = useFormatMoney();
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <Divider />}
+      <View style={isFirst && styles.hiddenDivider}>
+        <Divider />
+      </View>
       {item.state === 'removed' ? (
         <ItemRow
           photoUrl={item.thumbnailUrl}
@@ -86,5 +88,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // The list ignores a one-point change in the height of a recycled row, so the divider stays.
+  hiddenDivider: { opacity: 0 },
   menuButton: { marginRight: -spacing.sm },
 }));
