@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ApiError } from '../../../data/api/ApiError';
+import { isRetryableError } from '../../../data/api/ApiError';
 import {
   useCreateOrderMutation,
   useOrderCommandMutation,
@@ -28,7 +28,7 @@ export function useCheckout() {
     await payment.mutateAsync({ orderId: id, command: 'pay' });
   }
 
-  const isRefused = creation.error instanceof ApiError && !creation.error.isRetryable;
+  const isRefused = creation.isError && !isRetryableError(creation.error);
   return {
     order,
     placeOrder,
