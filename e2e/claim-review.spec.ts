@@ -69,6 +69,18 @@ test('the confirmation says that the seller has not replied', async ({ api, open
   await expect(page.getByRole('dialog')).toContainText('The seller hasn’t replied yet.');
 });
 
+test('Reject opens directly after the refund sheet is cancelled', async ({ api, openApp }) => {
+  const page = await openReview(api, openApp, (await createClaim(api)).claim);
+  await page.getByRole('button', { name: 'Refund · $55.00' }).click();
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await getRejectButton(page).click();
+
+  await page.getByRole('radio', { name: 'Flaw was disclosed' }).click();
+  await page.getByRole('button', { name: 'Reject claim' }).click();
+  await expect(page.getByText('No open claims')).toBeVisible();
+});
+
 test('the next claim opens after a decision', async ({ api, openApp }) => {
   const { seller, claim } = await createClaim(api);
   const listing = await createListing(api, seller, { title: 'Glass tea set' });

@@ -4,12 +4,11 @@ import { formatCount } from './text';
 export type Claim = Schemas['ClaimResponse'];
 export type ClaimReview = Schemas['ClaimReviewResponse'];
 export type ClaimSummary = Schemas['ClaimSummary'];
-export type ClaimHistory = Schemas['ClaimHistory'];
+type ClaimHistory = Schemas['ClaimHistory'];
 
-/** Formats a member's other claims, as in "first claim" and "2 other claims, 1 refunded". */
-export function formatOtherClaims({ otherClaimCount, refundedClaimCount }: ClaimHistory): string {
-  if (otherClaimCount === 0) {
-    return 'first claim';
-  }
-  return `${formatCount(otherClaimCount, 'other claim')}, ${refundedClaimCount || 'none'} refunded`;
+/** Formats as in "9 orders · first claim" and "31 sales · 2 other claims, 1 refunded". */
+export function formatClaimHistory(history: ClaimHistory, orderNoun: 'order' | 'sale'): string {
+  const { orderCount, otherClaimCount, refundedClaimCount } = history;
+  const otherClaims = `${formatCount(otherClaimCount, 'other claim')}, ${refundedClaimCount || 'none'} refunded`;
+  return `${formatCount(orderCount, orderNoun)} · ${otherClaimCount ? otherClaims : 'first claim'}`;
 }

@@ -44,7 +44,7 @@ export function ClaimQueueScreen() {
         <SegmentedControl options={STATUS_LABELS} value={status} onChange={setStatus} />
         <TextField
           label="Order reference"
-          placeholder="Find a claim"
+          placeholder="For example 4F7K-2M"
           leading={<Icon name="search" size={18} color="textMuted" />}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -1,18 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { useClaimReviewQuery } from '../../../data/queries/claims';
-import { useFormatMoney } from '../../../data/queries/config';
 import { useMe } from '../../../data/queries/me';
-import { type ClaimHistory, type ClaimReview, formatOtherClaims } from '../../../domain/claims';
+import { type ClaimReview, formatClaimHistory } from '../../../domain/claims';
 import { formatDayAndTime } from '../../../domain/dates';
 import { ORDER_STATE_LABELS } from '../../../domain/orders';
-import { formatCount } from '../../../domain/text';
 import { Card, Divider, RowGroup } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
 import { DetailRow } from '../../components/DetailRow';
 import { Header } from '../../components/Header';
-import { ItemRow } from '../../components/ItemRow';
+import { ListRow } from '../../components/ListRow';
+import { ClaimTranscript } from '../../components/messages/ClaimTranscript';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -38,23 +37,6 @@ function SellerReply({ review: { reply, status } }: { review: ClaimReview }) {
       title={`Seller’s reply · ${formatDayAndTime(reply.createdAt)}`}
       statement={reply}
       photoLabel="Seller’s photo"
-    />
-  );
-}
-
-function HistoryRow({
-  label,
-  noun,
-  history,
-}: {
-  label: string;
-  noun: string;
-  history: ClaimHistory;
-}) {
-  return (
-    <DetailRow
-      label={`${label} · ${history.name}`}
-      value={`${formatCount(history.orderCount, noun)} · ${formatOtherClaims(history)}`}
     />
   );
 }
@@ -86,10 +68,8 @@ function LoadedReview({
   review: ClaimReview;
   onRefresh(): Promise<unknown>;
 }) {
-  const formatMoney = useFormatMoney();
   const notice = describeReviewState(review, useMe().id);
-  const { order, buyerHistory, sellerHistory } = review;
-  const total = formatMoney(order.totalMinor);
+  const { buyerHistory, sellerHistory } = review;
   return (
     <Screen
       header={<Header title={`Claim · ${REASON_WORDING[review.reason].label}`} />}
@@ -99,21 +79,23 @@ function LoadedReview({
     >
       {notice && <Notice {...notice} />}
       {review.allowedActions.includes('mark_delivered') && <DeliveryNotice review={review} />}
-      <RowGroup>
-        <ItemRow
-          photoUrl={order.thumbnailUrl}
-          title={order.title}
-          subtitle={`Order ${order.referenceCode} · ${formatCount(order.quantity, 'item')} · ${total}`}
-        />
-      </RowGroup>
       <EvidenceComparison review={review} />
       <SellerReply review={review} />
       {buyerHistory && sellerHistory && (
         <>
-          <Card title="History">
-            <HistoryRow label="Buyer" noun="order" history={buyerHistory} />
-            <HistoryRow label="Seller" noun="sale" history={sellerHistory} />
-          </Card>
+          <RowGroup>
+            <ListRow
+              icon="shopping-bag"
+              label={`Buyer · ${buyerHistory.name}`}
+              description={formatClaimHistory(buyerHistory, 'order')}
+            />
+            <ListRow
+              icon="store"
+              label={`Seller · ${sellerHistory.name}`}
+              description={formatClaimHistory(sellerHistory, 'sale')}
+            />
+          </RowGroup>
+          <ClaimTranscript claimId={review.id} />
         </>
       )}
       {review.refundAttempts.length > 0 && <RefundAttempts review={review} />}

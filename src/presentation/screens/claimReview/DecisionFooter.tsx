@@ -10,6 +10,7 @@ import { OfflineHint } from '../../components/Offline';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../theme';
 import { useClaimDecision } from './useClaimDecision';
 
 // Whatever blocks a refund also blocks a rejection, so one line explains both buttons.
@@ -29,9 +30,9 @@ const REJECT_PRESETS = {
 
 export function DecisionFooter({ review }: { review: ClaimReview }) {
   const isOnline = useIsOnline();
+  const { isLargeText } = useTheme();
   const formatMoney = useFormatMoney();
-  const { chosenDecision, chooseDecision, submitDecision, openNextClaim, sheetProps } =
-    useClaimDecision(review);
+  const { chooseDecision, submitDecision, openNextClaim, getSheetProps } = useClaimDecision(review);
   const { allowedActions, rejectBlocker, order } = review;
   const total = formatMoney(order.totalMinor);
   const isRetry = review.refundAttempts.some(attempt => attempt.status !== 'pending');
@@ -39,7 +40,8 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
 
   return (
     <>
-      {rejectBlocker && (
+      {/* Large text leaves no room here, and the screen's notice gives the same reason. */}
+      {rejectBlocker && !isLargeText && (
         <Text variant="small" color="textMuted" align="center">
           {BLOCKER_HINTS[rejectBlocker]}
         </Text>
@@ -71,8 +73,7 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
         />
       )}
       <ConfirmSheet
-        {...sheetProps}
-        isOpen={chosenDecision === 'refund'}
+        {...getSheetProps('refund')}
         icon="undo-2"
         title={`Refund ${total}?`}
         message={`The buyer gets the full total for “${order.title}”, and the seller isn’t paid. This can’t be undone.`}
@@ -88,8 +89,7 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
         )}
       </ConfirmSheet>
       <ReasonSheet
-        {...sheetProps}
-        isOpen={chosenDecision === 'reject'}
+        {...getSheetProps('reject')}
         title="Reject this claim?"
         message={`The buyer gets no refund, and the seller is paid ${formatMoney(order.netMinor)}. Both will see your reason.${review.reply ? '' : ' The seller hasn’t replied yet.'}`}
         presets={REJECT_PRESETS}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatMoney } from '../../../data/queries/config';
 import type { ClaimReview } from '../../../domain/claims';
 import { formatConditionAndSize } from '../../../domain/orders';
 import { formatCount } from '../../../domain/text';
-import { Card } from '../../components/Card';
+import { Card, Divider } from '../../components/Card';
 import { ERASED_STATEMENT_TEXT } from '../../components/claims/StatementCard';
 import { Photo } from '../../components/Photo';
 import { Column, Row } from '../../components/Stack';
@@ -50,16 +51,25 @@ function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps)
 
 /** The listing as it was sold, beside the buyer's evidence. */
 export function EvidenceComparison({ review }: { review: ClaimReview }) {
-  const { description, photoUrls } = review.listing;
+  const { order, listing } = review;
+  const formatMoney = useFormatMoney();
   const Layout = useTheme().isLargeText ? Column : Row;
   return (
     <Card>
+      <Column>
+        <Text variant="bodyStrong">{order.title}</Text>
+        <Text selectable variant="small" color="textMuted">
+          Order {order.referenceCode} · {formatCount(order.quantity, 'item')} ·{' '}
+          {formatMoney(order.totalMinor)}
+        </Text>
+      </Column>
+      <Divider />
       <Layout gap="md" align="stretch">
         <EvidenceSide
           title="As listed when sold"
-          photoUrls={photoUrls}
-          details={formatConditionAndSize(review.listing)}
-          text={description}
+          photoUrls={listing.photoUrls}
+          details={formatConditionAndSize(listing)}
+          text={listing.description}
           emptyText="No description."
         />
         <EvidenceSide

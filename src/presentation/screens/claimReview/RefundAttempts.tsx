@@ -34,10 +34,15 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
           </Column>
         ))}
       </Column>
-      <Divider />
-      <Text selectable variant="small" color="textMuted">
-        Reference for the payment provider: {review.id}
-      </Text>
+      {review.status === 'open' && (
+        <>
+          <Divider />
+          <Text selectable variant="small" color="textMuted">
+            Reference for the payment provider:{'\n'}
+            {review.id}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }

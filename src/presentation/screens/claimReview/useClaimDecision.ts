@@ -68,16 +68,21 @@ export function useClaimDecision(review: ClaimReview) {
     }
   }
 
+  function getSheetProps(decision: Decision) {
+    return {
+      isOpen: chosenDecision === decision,
+      // A sheet reports its closing late, when the other one may already be open.
+      onClose: () => setChosenDecision(current => (current === decision ? null : current)),
+      isBusy: mutation.isPending,
+      error: mutation.error,
+    };
+  }
+
   return {
-    chosenDecision,
     chooseDecision,
     openNextClaim: () => openNextClaim(review),
     submitDecision: (request: DecisionRequest) =>
       mutation.mutate(request, { onSuccess: handleDecided, onError: handleError }),
-    sheetProps: {
-      onClose: () => setChosenDecision(null),
-      isBusy: mutation.isPending,
-      error: mutation.error,
-    },
+    getSheetProps,
   };
 }

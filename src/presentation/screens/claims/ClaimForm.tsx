@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 
 import { useCreateClaimMutation } from '../../../data/queries/claims';
 import { useConfig, useFormatMoney } from '../../../data/queries/config';
@@ -16,10 +16,10 @@ import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
+import { useTheme } from '../../theme';
 import { DraftHeader } from './DraftHeader';
 import { SubmitFooter } from './SubmitFooter';
-import { useDraftAutosave, useStatementDraft } from './useStatementDraft';
-import { useStatementSubmit } from './useStatementSubmit';
+import { useStatementForm } from './useStatementForm';
 
 const EMPTY_CLAIM: ClaimFormValues = { reason: null, text: '', photos: [] };
 
@@ -33,17 +33,20 @@ interface Props {
 export function ClaimForm({ title, draftKey, order, onSent }: Props) {
   const { limits } = useConfig();
   const formatMoney = useFormatMoney();
+  const { isLargeText } = useTheme();
   const [idempotencyKey] = useState(createIdempotencyKey);
   const { mutateAsync: sendStatement } = useCreateClaimMutation(order.id, idempotencyKey);
-  const { getDraft } = useStatementDraft<ClaimFormValues>(draftKey);
-  const form = useForm({
+  const { form, submission } = useStatementForm({
+    draftKey,
+    emptyValues: EMPTY_CLAIM,
     resolver: zodResolver(createClaimSchema(limits)),
-    defaultValues: getDraft() ?? EMPTY_CLAIM,
+    sendStatement,
+    onSent,
   });
-  useDraftAutosave(draftKey, form);
-  const submission = useStatementSubmit(form, { draftKey, sendStatement, onSent });
   const reason = useController({ control: form.control, name: 'reason' });
   const wording = reason.field.value && REASON_WORDING[reason.field.value];
+  // With large text it moves out of the footer, which would otherwise cover the form.
+  const refundRow = <DetailRow label="Refund if approved" value={formatMoney(order.totalMinor)} />;
 
   return (
     <Screen
@@ -53,7 +56,7 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
       submitCount={form.formState.submitCount}
       footer={
         <SubmitFooter label="Send report" {...submission}>
-          <DetailRow label="Refund if approved" value={formatMoney(order.totalMinor)} />
+          {!isLargeText && refundRow}
         </SubmitFooter>
       }
     >
@@ -98,6 +101,7 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
           />
         )}
       />
+      {isLargeText && refundRow}
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
 import { useOrderQuery } from '../../../data/queries/orders';
 import { QueryScreen } from '../../components/QueryScreen';
+import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClaimForm } from './ClaimForm';
 import { ClosedForm } from './ClosedForm';
-import { useStatementDraft } from './useStatementDraft';
 
 const TITLE = 'Report a problem';
 
 export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>) {
   const { orderId } = route.params;
   const draftKey = `claim:${orderId}`;
-  const { deleteDraft } = useStatementDraft(draftKey);
+  const deleteDraft = useDeleteDraft(draftKey);
 
   function openClaim(claimId: string) {
     deleteDraft();

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import { useClaimQuery, useReplyToClaimMutation } from '../../../data/queries/claims';
 import { useConfig } from '../../../data/queries/config';
@@ -12,12 +12,12 @@ import { PhotosField } from '../../components/photos/PhotosField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
+import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClosedForm } from './ClosedForm';
 import { DraftHeader } from './DraftHeader';
 import { SubmitFooter } from './SubmitFooter';
-import { useDraftAutosave, useStatementDraft } from './useStatementDraft';
-import { useStatementSubmit } from './useStatementSubmit';
+import { useStatementForm } from './useStatementForm';
 
 const TITLE = 'Reply to the claim';
 const EMPTY_REPLY: StatementValues = { text: '', photos: [] };
@@ -31,13 +31,13 @@ interface FormProps {
 function ReplyForm({ claim, draftKey, onSent }: FormProps) {
   const { limits } = useConfig();
   const { mutateAsync: sendStatement } = useReplyToClaimMutation(claim.id);
-  const { getDraft } = useStatementDraft(draftKey);
-  const form = useForm({
+  const { form, submission } = useStatementForm({
+    draftKey,
+    emptyValues: EMPTY_REPLY,
     resolver: zodResolver(createReplySchema(limits)),
-    defaultValues: getDraft() ?? EMPTY_REPLY,
+    sendStatement,
+    onSent,
   });
-  useDraftAutosave(draftKey, form);
-  const submission = useStatementSubmit(form, { draftKey, sendStatement, onSent });
 
   return (
     <Screen
@@ -85,7 +85,7 @@ export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'
   const { claimId } = route.params;
   const draftKey = `claim-reply:${claimId}`;
   const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
-  const { deleteDraft } = useStatementDraft(draftKey);
+  const deleteDraft = useDeleteDraft(draftKey);
 
   function returnToClaim() {
     deleteDraft();

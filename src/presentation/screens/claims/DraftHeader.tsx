@@ -5,7 +5,7 @@ import { useDraftValue } from '../../../store/drafts';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { useStatementDraft } from './useStatementDraft';
+import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 
 interface Props {
   title: string;
@@ -17,7 +17,7 @@ interface Props {
 export function DraftHeader({ title, draftKey, isSubmitting }: Props) {
   const navigation = useNavigation();
   const hasDraft = useDraftValue(draftKey) !== undefined;
-  const { deleteDraft } = useStatementDraft(draftKey);
+  const deleteDraft = useDeleteDraft(draftKey);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardDraft() {
