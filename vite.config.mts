@@ -1,6 +1,6 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defaultClientConditions, defineConfig, type Plugin } from 'vite';
 
 const EXTENSIONS = [
   '.web.tsx',
@@ -53,6 +53,8 @@ export default defineConfig(({ mode }) => {
     plugins: [createWorkletsPlugin(), react()],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      // As in Metro. The carousel's prebuilt files hold worklets that this Reanimated cannot run.
+      conditions: ['react-native', ...defaultClientConditions],
       extensions: EXTENSIONS,
     },
     server: { host: '127.0.0.1', port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
