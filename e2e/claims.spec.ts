@@ -104,9 +104,10 @@ test('evidence opens full screen, where it swipes and zooms', async ({ api, open
   const { seller, claim } = await createClaim(api);
   const page = await openApp(seller, { screen: 'ClaimDetail', params: { claimId: claim.id } });
   await page.getByRole('button', { name: 'Buyer’s photo 1 of 2' }).click();
-  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
+  const firstPhoto = page.getByRole('img', { name: 'Photo 1 of 2', exact: true });
+  await expect(firstPhoto.locator('img')).toHaveCount(1);
 
-  await page.mouse.move(360, 400);
+  await firstPhoto.hover({ position: { x: 360, y: 400 } });
   await page.mouse.down();
   await page.mouse.move(30, 400, { steps: 12 });
   await page.mouse.up();
