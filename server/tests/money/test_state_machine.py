@@ -47,6 +47,7 @@ BANK_ACCOUNT = {"holderName": "Noor Haddad", "accountNumber": "123456789"}
 
 indexes = st.integers(0, 5)
 faults = st.sampled_from(Fault)
+unconfirmed_faults = st.sampled_from([Fault.IN_TRANSIT, Fault.PROCESSING, Fault.UNREACHABLE])
 crashes = st.sampled_from([False, False, False, True])
 durations = st.sampled_from(
     [timedelta(minutes=minutes) for minutes in (0, 2, 20, 31, 62)]
@@ -140,12 +141,16 @@ class MarketplaceMachine(RuleBasedStateMachine):
     def list_alerts(self):
         return self.send_request(self.staff, "GET", "/staff/order-alerts").json["items"]
 
-    @initialize(has_payout_account=st.booleans(), is_delivered=st.booleans())
-    def start_with_open_claim(self, has_payout_account, is_delivered):
+    @initialize(has_payout_account=st.booleans(), fault=unconfirmed_faults, duration=durations)
+    def start_with_unconfirmed_refund(self, has_payout_account, fault, duration):
+        """Start where money is most at risk, which random steps alone seldom reach."""
         if has_payout_account:
             self.set_payout_account()
-        self.place_order(quantity=1, step_count=4 if is_delivered else 3)
+        self.place_order(quantity=1, step_count=4)
         self.file_claim(index=0)
+        self.refund_claim(index=0, fault=fault, should_crash=False)
+        self.advance_time(duration, Fault.NONE, should_crash=False)
+        self.reject_claim(index=0)
 
     @rule(quantity=st.integers(1, 2), step_count=st.integers(0, 4))
     def place_order(self, quantity, step_count):
@@ -257,6 +262,9 @@ class MarketplaceMachine(RuleBasedStateMachine):
         transfers = self.get_transfers(orders)
         for order in orders:
             check_transfers(order, transfers[order.id])
+        # No seller is owed a payout while the gateway can still apply her buyer's refund.
+        live_keys = {key for _, key, *_ in self.gateway.list_live_requests()}
+        assert not any(order.payout and order.claim_id in live_keys for order in orders)
         sold_orders = [o for o in orders if o.paid_at and o.state is not OrderState.CANCELLED]
         reserving_orders = [order for order in orders if order.has_stock_reservation]
         assert self.listing.quantity == INITIAL_QUANTITY - sum(o.quantity for o in sold_orders)

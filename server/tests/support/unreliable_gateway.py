@@ -62,13 +62,17 @@ class UnreliableGateway(FakePaymentGateway):
             return UnconfirmedTransfer.PROCESSING
         return transfer
 
-    def finish_requests(self, should_apply):
-        """Apply or drop every request that is in transit or processing."""
+    def list_live_requests(self):
+        """Return the requests that are in transit or processing, and can still be applied."""
         oldest_time = self.clock.get_time() - MAX_TRANSIT_TIME
-        requests = [
+        return [
             *(request for sent_at, request in self.requests_in_transit if sent_at > oldest_time),
             *self.processing_requests.values(),
         ]
+
+    def finish_requests(self, should_apply):
+        """Apply or drop every live request."""
+        requests = self.list_live_requests() if should_apply else []
         self.reset_faults()
-        for request in requests if should_apply else []:
+        for request in requests:
             self.move_money(*request)
