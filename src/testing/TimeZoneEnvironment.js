@@ -1,3 +1,4 @@
+const { env } = require('node:process');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
 /** Gives tests a global `setTimeZone`, because Jest hands them only a copy of `process.env`. */
@@ -7,12 +8,12 @@ module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.setTimeZone = timeZone => {
-      process.env.TZ = timeZone;
+      env.TZ = timeZone;
     };
   }
 
   async teardown() {
-    process.env.TZ = this.initialTimeZone;
+    env.TZ = this.initialTimeZone;
     await super.teardown();
   }
 };
