@@ -101,3 +101,15 @@ test('shows a decision that a colleague made first', async ({ api, openApp }) =>
 
   await expect(page.getByText('Rejected', { exact: true })).toBeVisible();
 });
+
+test('staff open the ID photo full screen', async ({ api, openApp }) => {
+  const { request } = await createVerificationRequest(api, 'Lena Okafor');
+  const page = await openApp(await api.createAccount({ role: 'staff' }), {
+    screen: 'VerificationReview',
+    params: { requestId: request.id },
+  });
+
+  await page.getByRole('button', { name: 'Zoom in: ID photo' }).click();
+
+  await expect(page.getByText(/^2 (of|\/) 2$/)).toBeVisible();
+});
