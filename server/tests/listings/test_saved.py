@@ -81,9 +81,7 @@ def test_list_pages_by_most_recently_saved(context, connect, buyer, seller):
 @pytest.mark.parametrize(
     ("state", "expected_count"), [(ListingState.PAUSED, 1), (ListingState.REMOVED, 0)]
 )
-def test_count_matches_the_list(
-    context, connect, buyer, saved_listing, state, expected_count
-):
+def test_count_matches_the_list(context, connect, buyer, saved_listing, state, expected_count):
     saved_listing.state = state
     save_listing(context, saved_listing)
 

@@ -2,11 +2,20 @@ import email
 import email.policy
 import smtplib
 import socket
+import ssl
 import threading
+from contextlib import contextmanager
+from datetime import UTC, datetime, timedelta
+from ipaddress import ip_address
 from types import SimpleNamespace
 
 import pytest
 from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+from cryptography import x509
+from cryptography.hazmat.primitives.asymmetric import ec
+from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from structlog.testing import capture_logs
 
 from sorella.accounts.mail_code_sender import MailCodeSender
@@ -26,14 +35,52 @@ class RecordingHandler:
         return "250 OK"
 
 
-@pytest.fixture
-def smtp_server():
+@contextmanager
+def run_smtp_server(**options):
     with socket.create_server((HOST, 0)) as probe:
         port = probe.getsockname()[1]
-    controller = Controller(RecordingHandler(), hostname=HOST, port=port, ready_timeout=30)
+    controller = Controller(RecordingHandler(), HOST, port, ready_timeout=30, **options)
     controller.start()
-    yield controller
-    controller.stop()
+    try:
+        yield controller
+    finally:
+        controller.stop()
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as controller:
+        yield controller
+
+
+@pytest.fixture
+def certificate_path(tmp_path):
+    """A PEM file with a self-signed certificate for HOST and its key."""
+    key = ec.generate_private_key(ec.SECP256R1())
+    name = x509.Name.from_rfc4514_string("CN=Test")
+    now = datetime.now(UTC)
+    certificate = (
+        x509.CertificateBuilder(name, name, key.public_key(), serial_number=1)
+        .not_valid_before(now - timedelta(days=1))
+        .not_valid_after(now + timedelta(days=1))
+        .add_extension(x509.SubjectAlternativeName([x509.IPAddress(ip_address(HOST))]), False)
+        .sign(key, SHA256())
+    )
+    path = tmp_path / "server.pem"
+    key_bytes = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    path.write_bytes(certificate.public_bytes(Encoding.PEM) + key_bytes)
+    return path
+
+
+@pytest.fixture
+def tls_context(certificate_path):
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    context.load_cert_chain(certificate_path)
+    return context
+
+
+def authenticate_sender(_server, _session, _envelope, _mechanism, credentials):
+    return AuthResult(success=tuple(credentials) == (b"sender", b"password"), handled=False)
 
 
 def create_sender(smtp_server, **overrides):
@@ -75,6 +122,34 @@ def test_subject_stays_text(smtp_server, subject, expected_subject):
 def test_default_settings_refuse_a_server_without_tls(smtp_server):
     with pytest.raises(smtplib.SMTPNotSupportedError):
         create_sender(smtp_server).send_mail(RECIPIENT, "Subject", "Body")
+
+
+def test_default_settings_log_in_over_starttls(monkeypatch, certificate_path, tls_context):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    options = {"auth_required": True, "authenticator": authenticate_sender}
+
+    with run_smtp_server(tls_context=tls_context, require_starttls=True, **options) as server:
+        sender = create_sender(server, username="sender", password="password")
+        sender.send_mail(RECIPIENT, "Subject", "Body")
+
+    assert read_only_message(server).get_content() == "Body"
+
+
+def test_mail_arrives_over_implicit_tls(monkeypatch, certificate_path, tls_context):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    with run_smtp_server(ssl_context=tls_context) as server:
+        create_sender(server, security="tls").send_mail(RECIPIENT, "Subject", "Body")
+
+    assert read_only_message(server).get_content() == "Body"
+
+
+def test_untrusted_certificate_is_refused(tls_context):
+    with (
+        run_smtp_server(tls_context=tls_context) as server,
+        pytest.raises(ssl.SSLCertVerificationError),
+    ):
+        create_sender(server).send_mail(RECIPIENT, "Subject", "Body")
 
 
 def test_code_arrives_by_smtp(smtp_server):
