@@ -1,10 +1,10 @@
-import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
+import { IconList, type IconListItem } from '../../components/IconList';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
 
-const BENEFITS: { icon: IconName; title: string; message: string }[] = [
+const BENEFITS: IconListItem[] = [
   {
     icon: 'badge-check',
     title: 'Verified members',
@@ -19,21 +19,7 @@ const BENEFITS: { icon: IconName; title: string; message: string }[] = [
 ];
 
 export function BenefitList() {
-  return (
-    <Column role="list" gap="md">
-      {BENEFITS.map(({ icon, title, message }) => (
-        <Row key={title} role="listitem" accessible gap="md">
-          <IconCircle icon={icon} />
-          <Column flex={1}>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="small" color="textMuted">
-              {message}
-            </Text>
-          </Column>
-        </Row>
-      ))}
-    </Column>
-  );
+  return <IconList items={BENEFITS} />;
 }
 
 /** The benefits side by side. Large text leaves no room for them. */

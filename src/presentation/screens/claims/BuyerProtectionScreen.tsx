@@ -4,18 +4,15 @@ import { CLAIM_REASONS } from '../../../domain/claimForm';
 import { Card, RowGroup } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { Header } from '../../components/Header';
-import type { IconName } from '../../components/Icon';
-import { IconCircle } from '../../components/IconCircle';
+import { IconList, type IconListItem } from '../../components/IconList';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Column, Row } from '../../components/Stack';
 import { StatusHero } from '../../components/StatusHero';
-import { Text } from '../../components/Text';
 
 interface Guide {
-  steps: { icon: IconName; title: string; message: string }[];
+  steps: IconListItem[];
   refundTerms: string;
 }
 
@@ -97,19 +94,7 @@ export function BuyerProtectionScreen() {
       </RowGroup>
       <SegmentedControl options={AUDIENCE_LABELS} value={audience} onChange={setAudience} />
       <Card>
-        <Column role="list" gap="lg">
-          {steps.map(({ icon, title, message }) => (
-            <Row key={title} role="listitem" accessible gap="md" align="flex-start">
-              <IconCircle icon={icon} size={40} />
-              <Column flex={1}>
-                <Text variant="bodyStrong">{title}</Text>
-                <Text variant="small" color="textMuted">
-                  {message}
-                </Text>
-              </Column>
-            </Row>
-          ))}
-        </Column>
+        <IconList items={steps} />
       </Card>
       <Notice
         tone="primary"
