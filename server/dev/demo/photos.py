@@ -2,12 +2,14 @@
 
 from concurrent.futures import ProcessPoolExecutor
 from dataclasses import dataclass, replace
+from hashlib import sha256
 from io import BytesIO
 from itertools import cycle, repeat
 from multiprocessing import get_context
 from pathlib import Path
 
 import resvg_py
+from diskcache import Cache
 from PIL import Image, ImageOps
 
 from dev.demo.content import Crop, DemoContent
@@ -15,6 +17,7 @@ from dev.settings import SERVER_DIRECTORY
 
 PICTURE_DIRECTORY = Path(__file__).parent / "pictures"
 FONT_DIRECTORY = SERVER_DIRECTORY.parent / "assets" / "fonts"
+RENDER_CACHE_DIRECTORY = SERVER_DIRECTORY / ".state" / "render-cache"
 VIEW_BOX_WIDTH = 500
 HEIGHT_RATIO = 6 / 5
 FULL_FRAME: Crop = (0, 0, VIEW_BOX_WIDTH)
@@ -78,6 +81,17 @@ def read_svg(name: str) -> str:
     return (PICTURE_DIRECTORY / f"{name}.svg").read_text(encoding="utf-8")
 
 
+def rasterize_svg(svg: str, width: int) -> bytes:
+    """Return a PNG. The filters take seconds per picture, so each result is cached on disk."""
+    with Cache(RENDER_CACHE_DIRECTORY) as cache:
+        key = f"{width}:{sha256(svg.encode()).hexdigest()}"
+        if key not in cache:
+            cache[key] = resvg_py.svg_to_bytes(
+                svg_string=svg, width=width, skip_system_fonts=True, font_dirs=[str(FONT_DIRECTORY)]
+            )
+        return bytes(cache[key])
+
+
 def draw_picture(picture: Picture, width: int) -> Image.Image:
     if picture.photo_path:
         photo = ImageOps.exif_transpose(Image.open(picture.photo_path))
@@ -85,13 +99,8 @@ def draw_picture(picture: Picture, width: int) -> Image.Image:
     layers = "".join(map(read_svg, picture.layers))
     for original, replacement in picture.replacements.items():
         layers = layers.replace(original, replacement)
-    png = resvg_py.svg_to_bytes(
-        svg_string=read_svg("_shared").replace("</svg>", f"{layers}</svg>"),
-        width=width,
-        skip_system_fonts=True,
-        font_dirs=[str(FONT_DIRECTORY)],
-    )
-    return Image.open(BytesIO(png))
+    svg = read_svg("_shared").replace("</svg>", f"{layers}</svg>")
+    return Image.open(BytesIO(rasterize_svg(svg, width)))
 
 
 def encode_crop(image: Image.Image, crop: Crop) -> bytes:
