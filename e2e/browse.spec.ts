@@ -50,9 +50,10 @@ test('a swipe shows the next photo and a tap enlarges it', async ({ api, openApp
   const photoUrls = [await api.uploadPhoto(seller), await api.uploadPhoto(seller)];
   const { id } = await createListing(api, seller, { photoUrls });
   const page = await openApp(seller, { screen: 'ListingDetail', params: { listingId: id } });
-  await expect(page.getByText('1 / 2')).toBeVisible();
+  const firstPhoto = getButton(page, 'Enlarge photo 1 of 2');
+  await expect(firstPhoto.locator('img')).toHaveCount(1);
 
-  await getButton(page, 'Enlarge photo 1 of 2').hover({ position: { x: 340, y: 250 } });
+  await firstPhoto.hover({ position: { x: 340, y: 250 } });
   await page.mouse.down();
   await page.mouse.move(40, 250, { steps: 15 });
   await page.mouse.up();
