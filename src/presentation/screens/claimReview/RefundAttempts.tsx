@@ -15,6 +15,10 @@ const ATTEMPT_PILLS: Record<RefundAttempt['status'], StatusPillProps> = {
 };
 
 export function RefundAttempts({ review }: { review: ClaimReview }) {
+  // A success settles every unanswered attempt, so several can be confirmed by one refund.
+  const confirmedCount = review.refundAttempts.filter(
+    ({ status }) => status === 'succeeded',
+  ).length;
   return (
     <Card title="Refund attempts">
       <Column role="list" gap="md">
@@ -34,6 +38,11 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
           </Column>
         ))}
       </Column>
+      {confirmedCount > 1 && (
+        <Text variant="small" color="textMuted">
+          These were tries at the same refund. The buyer was refunded once.
+        </Text>
+      )}
       {review.status === 'open' && (
         <>
           <Divider />
