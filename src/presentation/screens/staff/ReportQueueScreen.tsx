@@ -22,7 +22,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>) {
               <ItemRow
                 photoUrl={report.listing.thumbnailUrl}
                 title={isListing ? report.listing.title : report.reportedName}
-                subtitle={`${REPORT_REASON_LABELS[report.reason]} · ${formatAge(report.createdAt)}`}
+                subtitle={`${REPORT_REASON_LABELS[report.reason]}\n${formatAge(report.createdAt)} ago`}
                 status={
                   isListing ? (
                     <StatusPill label="Listing" tone="neutral" />

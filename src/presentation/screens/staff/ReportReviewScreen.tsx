@@ -62,7 +62,9 @@ function MemberCard({ report }: { report: Report }) {
       />
       <DetailRow
         label="Other reports"
-        value={otherReportCount === 0 ? 'None' : `${otherReportCount}, ${upheldReportCount} upheld`}
+        value={
+          otherReportCount === 0 ? 'None' : `${otherReportCount} (${upheldReportCount} upheld)`
+        }
       />
     </Card>
   );
