@@ -31,6 +31,26 @@ test('a member blocks from a conversation and unblocks from her profile', async 
   await expect(buyerPage.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
+test('a member reports a listing, then blocks its seller and no longer sees it', async ({
+  api,
+  openApp,
+}) => {
+  const { buyer, shopName } = await createThread(api);
+  const page = await openApp(buyer);
+  await page.getByRole('button', { name: 'Floral sundress' }).click();
+
+  await clickButton(page, 'More options');
+  await page.getByRole('button', { name: 'Report listing' }).click();
+  await page.getByRole('radio', { name: 'Fake or misleading' }).click();
+  await clickButton(page, 'Send report');
+  await expect(page.getByText('Report sent.')).toBeVisible();
+
+  await clickButton(page, 'More options');
+  await page.getByRole('button', { name: `Block ${shopName}` }).click();
+  await clickButton(page, 'Block');
+  await expect(page.getByText('No listings yet')).toBeVisible();
+});
+
 test('staff read a reported conversation and revoke the sender', async ({ api, openApp }) => {
   const { buyer, seller, threadScreen } = await createThread(api, 'Pay me by bank transfer');
   const sellerPage = await openApp(seller, threadScreen);

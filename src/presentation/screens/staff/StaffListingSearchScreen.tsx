@@ -5,10 +5,10 @@ import { useFormatMoney } from '../../../data/queries/config';
 import { useStaffListingSearchQuery, useTakedownMutation } from '../../../data/queries/staff';
 import { normalizeLine } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { ItemRow } from '../../components/ItemRow';
 import { SearchField } from '../../components/listings/SearchField';
 import { PagedList } from '../../components/PagedList';
@@ -16,7 +16,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { useShowToast } from '../../components/Toast';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { TakedownSheet } from './TakedownSheet';
 
 type Listing = Schemas['ListingCard'];
@@ -53,6 +53,7 @@ function ListingTakedown({ listing, isOpen, onClose }: ListingTakedownProps) {
 
 export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListingSearch'>) {
   const formatMoney = useFormatMoney();
+  const { isLargeText } = useTheme();
   const [text, setText] = useState('');
   const takedownSheet = useSheetSubject<Listing>();
   const [searchText, setSearchText] = useState('');
@@ -62,6 +63,19 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
     const timer = setTimeout(() => setSearchText(normalizeLine(text)), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
+
+  function renderTakedownButton(listing: Listing) {
+    return (
+      <Button
+        label="Take down"
+        accessibilityLabel={`Take down ${listing.title}`}
+        variant="dangerText"
+        size="compact"
+        onPress={() => takedownSheet.open(listing)}
+        style={styles.takedownButton}
+      />
+    );
+  }
 
   return (
     <ScreenFrame header={<Header title="Find a listing" />} background="grouped">
@@ -78,15 +92,9 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
               title={listing.title}
               subtitle={`${formatMoney(listing.priceMinor)} · ${listing.shopName}`}
               onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-              action={
-                <IconButton
-                  icon="eye-off"
-                  variant="filled"
-                  label={`Take down ${listing.title}`}
-                  onPress={() => takedownSheet.open(listing)}
-                />
-              }
+              action={!isLargeText && renderTakedownButton(listing)}
             />
+            {isLargeText && renderTakedownButton(listing)}
           </RowGroup>
         )}
         emptyState={
@@ -113,4 +121,5 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  takedownButton: { paddingHorizontal: 0 },
 });
