@@ -4,12 +4,13 @@ The modules that declare the service protocols import nothing else from `sorella
 layer may import this one.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, datetime
 
 from sqlalchemy.orm import Session, sessionmaker
 
 from sorella.accounts.code_sender import CodeSender
+from sorella.core.bulkhead import Bulkhead
 from sorella.core.clock import Clock
 from sorella.core.settings import Settings
 from sorella.mail.sender import MailSender
@@ -24,6 +25,8 @@ class Services:
     courier: Courier
     mail_sender: MailSender
     code_sender: CodeSender
+    gateway_bulkhead: Bulkhead = field(default_factory=Bulkhead, kw_only=True)
+    courier_bulkhead: Bulkhead = field(default_factory=Bulkhead, kw_only=True)
 
 
 @dataclass(frozen=True)

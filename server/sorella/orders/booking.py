@@ -12,7 +12,6 @@ import structlog
 
 from sorella.accounts.models import User
 from sorella.context import Context
-from sorella.core.timeouts import call_with_timeout
 from sorella.listings.models import Category
 from sorella.orders.access import lock_order
 from sorella.orders.models import AddressSnapshot, Order, OrderAlertType, OrderState
@@ -32,9 +31,11 @@ class CourierCallError(Exception):
 
 
 def call_courier(context: Context, order: Order, function: Callable[[], ResultT]) -> ResultT:
+    bulkhead = context.services.courier_bulkhead
     context.session.commit()
     try:
-        return call_with_timeout(function, context.settings.provider_timeout_seconds)
+        with bulkhead.admit_caller():
+            return bulkhead.call_with_timeout(function, context.settings.provider_timeout_seconds)
     except Exception as error:
         # An adapter's error text can contain an address, so only its type is logged.
         logger.warning("courier_call_failed", order_id=order.id, error_type=type(error).__name__)

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.core.errors import ApiError, ConflictError
-from sorella.core.timeouts import call_with_timeout
 from sorella.orders.access import OrderRole, load_order_as
 from sorella.orders.checkout import check_purchase
 from sorella.orders.models import Order, OrderAlertType, OrderState
@@ -79,7 +78,7 @@ def pay_order(context: Context, buyer: User, order_id: str) -> Order:
 def fetch_payment_method(context: Context, payer: User) -> PaymentMethod:
     # Frees the database connection for the duration of the call.
     context.session.commit()
-    return call_with_timeout(
+    return context.services.gateway_bulkhead.call_provider(
         lambda: context.services.payment_gateway.get_payment_method(payer.id),
         context.settings.provider_timeout_seconds,
     )

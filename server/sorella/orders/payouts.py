@@ -7,7 +7,6 @@ from sqlalchemy import select, update
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.core.errors import ConflictError, InvalidFieldsError
-from sorella.core.timeouts import call_with_timeout
 from sorella.orders.models import (
     UNSENT_PAYOUT_STATUSES,
     Order,
@@ -95,7 +94,7 @@ def set_payout_account(context: Context, seller: User, bank_account: BankAccount
     session = context.session
     # Frees the database connection for the duration of the call.
     session.commit()
-    account = call_with_timeout(
+    account = context.services.gateway_bulkhead.call_provider(
         lambda: context.services.payment_gateway.register_payout_account(bank_account),
         context.settings.provider_timeout_seconds,
     )

@@ -10,7 +10,6 @@ import structlog
 
 from sorella.context import Context
 from sorella.core import limits
-from sorella.core.timeouts import call_with_timeout
 from sorella.payments.attempts import has_succeeded, list_attempts
 from sorella.payments.gateway import Refusal, Transfer, UnconfirmedTransfer
 from sorella.payments.models import PENDING_TIMEOUT, AttemptStatus, OperationType, PaymentAttempt
@@ -80,12 +79,14 @@ def execute_payment(
         created_at=now,
         reconcile_at=now + PENDING_TIMEOUT,
     )
-    session.add(attempt)
-    session.commit()
-
-    response = call_gateway(
-        context, request, attempt.idempotency_key, needs_lookup=AttemptStatus.UNKNOWN in statuses
-    )
+    needs_lookup = AttemptStatus.UNKNOWN in statuses
+    # Admission comes before the commit, so that a refused caller leaves no attempt behind.
+    with context.services.gateway_bulkhead.admit_caller():
+        session.add(attempt)
+        session.commit()
+        response = call_gateway(
+            context, request, attempt.idempotency_key, needs_lookup=needs_lookup
+        )
 
     operation.lock_subject(context)
     outcome = record_response(context, operation, attempt, response)
@@ -96,7 +97,7 @@ def execute_payment(
 def look_up_transfer(context: Context, idempotency_key: str) -> Transfer | UnconfirmedTransfer:
     """Call `get_transfer`. A lookup that fails proves nothing, so it counts as processing."""
     try:
-        return call_with_timeout(
+        return context.services.gateway_bulkhead.call_with_timeout(
             lambda: context.services.payment_gateway.get_transfer(idempotency_key),
             context.settings.provider_timeout_seconds,
         )
@@ -120,7 +121,7 @@ def call_gateway(
         if lookup_result is UnconfirmedTransfer.PROCESSING:
             return None
     try:
-        return call_with_timeout(
+        return context.services.gateway_bulkhead.call_with_timeout(
             lambda: request.send(context.services.payment_gateway, idempotency_key),
             deadline - time.monotonic(),
         )

@@ -57,9 +57,9 @@ def reconcile_attempt(
     age = now - attempt.created_at
     attempt.status = AttemptStatus.UNKNOWN
     attempt.reconcile_at = now + min(max(age, MIN_LOOKUP_INTERVAL), MAX_LOOKUP_INTERVAL)
-    session.commit()
-
-    lookup_result = look_up_transfer(context, attempt.idempotency_key)
+    with context.services.gateway_bulkhead.admit_caller():
+        session.commit()
+        lookup_result = look_up_transfer(context, attempt.idempotency_key)
 
     operation.lock_subject(context)
     if isinstance(lookup_result, Transfer):
