@@ -1,5 +1,6 @@
 """Completes an order and schedules its payout."""
 
+import uuid
 from datetime import timedelta
 
 from sqlalchemy import update
@@ -21,6 +22,9 @@ def complete_order(context: Context, order: Order, event: OrderEvent) -> None:
     due_at = context.get_time() + PAYOUT_DELAY
     context.session.add(
         Payout(
+            # The id is the idempotency key. Deriving it keeps an order that completes again,
+            # after the database is restored from a backup, from being paid out twice.
+            id=str(uuid.uuid5(uuid.UUID(order.id), "payout")),
             order_id=order.id,
             seller_id=order.seller_id,
             amount_minor=order.net_minor,
