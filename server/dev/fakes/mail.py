@@ -32,6 +32,9 @@ class FakeCodeSender:
     def __init__(self, state: FakeState) -> None:
         self.state = state
 
+    def is_available(self) -> bool:
+        return True
+
     def send_code(self, phone: str, email: str | None, code: str) -> None:
         self.state.append_record("codes", SentCode(phone, email, code))
 

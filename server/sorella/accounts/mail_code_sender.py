@@ -1,25 +1,50 @@
+import contextvars
+import time
 from concurrent.futures import ThreadPoolExecutor
 
 import structlog
 
 from sorella.accounts.sign_in import CODE_LIFETIME_MINUTES
-from sorella.mail.sender import MailSender
+from sorella.mail.smtp import SmtpMailSender
 
 SENDER_THREAD_COUNT = 4
+OUTAGE_RETRY_SECONDS = 30
 
 logger = structlog.get_logger()
 
 
 class MailCodeSender:
-    """Mails codes from background threads, bypassing the outbox so that no table holds one."""
+    """Mails codes from background threads, bypassing the outbox so that no table holds one.
 
-    def __init__(self, mail_sender: MailSender) -> None:
+    It reports itself unavailable for OUTAGE_RETRY_SECONDS after failing to reach the server.
+    Only a connection check decides that, and it also runs for a number without an account, so
+    the state says nothing about who is a member.
+    """
+
+    def __init__(self, mail_sender: SmtpMailSender) -> None:
         self.mail_sender = mail_sender
         self.executor = ThreadPoolExecutor(SENDER_THREAD_COUNT, "code-sender")
+        self.available_at = time.monotonic()
+
+    def is_available(self) -> bool:
+        return time.monotonic() >= self.available_at
 
     def send_code(self, phone: str, email: str | None, code: str) -> None:
-        if email:
-            self.executor.submit(self.deliver_code, email, code)
+        # The copied context carries the request id into the thread's log events.
+        self.executor.submit(contextvars.copy_context().run, self.process_request, email, code)
+
+    def process_request(self, email: str | None, code: str) -> None:
+        if self.is_available() and self.check_connection() and email:
+            self.deliver_code(email, code)
+
+    def check_connection(self) -> bool:
+        try:
+            with self.mail_sender.open_session():
+                return True
+        except Exception as error:
+            self.available_at = time.monotonic() + OUTAGE_RETRY_SECONDS
+            logger.error("mail_server_unavailable", error_type=type(error).__name__)
+            return False
 
     def deliver_code(self, email: str, code: str) -> None:
         body = (

@@ -10,7 +10,7 @@ from sqlalchemy.dialects.mysql import insert
 from sorella.accounts.models import SignInCode, User
 from sorella.context import Context
 from sorella.core.database import lock_entity
-from sorella.core.errors import InvalidFieldsError, RateLimitError
+from sorella.core.errors import ApiError, InvalidFieldsError, RateLimitError
 from sorella.core.hashing import compute_keyed_hash
 from sorella.core.rate_limits import RateLimit, consume_rate_limit
 
@@ -54,6 +54,10 @@ def issue_code(context: Context, phone: str, new_email: str | None, client_addre
 
     Commits.
     """
+    if not context.services.code_sender.is_available():
+        raise ApiError(
+            503, "codes_unavailable", "We can’t send codes right now. Try again in a minute."
+        )
     consume_rate_limit(context, CLIENT_RATE_LIMIT, client_address)
     consume_rate_limit(context, PHONE_RATE_LIMIT, phone)
     user = find_user_by_phone(context, phone)

@@ -2,6 +2,8 @@
 
 import smtplib
 import ssl
+from collections.abc import Iterator
+from contextlib import contextmanager
 from email.header import Header
 from email.mime.text import MIMEText
 from email.utils import formataddr, formatdate, make_msgid
@@ -55,11 +57,17 @@ class SmtpMailSender:
             )
         return smtplib.SMTP(host, port, timeout=timeout)
 
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        message = self.build_message(recipient, subject, body)
+    @contextmanager
+    def open_session(self) -> Iterator[smtplib.SMTP]:
+        """Connect, secure the connection and log in, as the settings require."""
         with self.open_connection() as connection:
             if self.settings.security == "starttls":
                 connection.starttls(context=ssl.create_default_context())
             if self.settings.username:
                 connection.login(self.settings.username, self.settings.password.get_secret_value())
+            yield connection
+
+    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        message = self.build_message(recipient, subject, body)
+        with self.open_session() as connection:
             connection.send_message(message, self.settings.from_address, [recipient])

@@ -4,7 +4,7 @@ import smtplib
 import socket
 import ssl
 import threading
-from contextlib import contextmanager
+from contextlib import contextmanager, nullcontext
 from datetime import UTC, datetime, timedelta
 from ipaddress import ip_address
 from types import SimpleNamespace
@@ -164,7 +164,10 @@ def test_code_arrives_by_smtp(smtp_server):
 def test_code_is_sent_from_a_background_thread():
     sending_threads = []
     code_sender = MailCodeSender(
-        SimpleNamespace(send_mail=lambda *_: sending_threads.append(threading.current_thread()))
+        SimpleNamespace(
+            open_session=nullcontext,
+            send_mail=lambda *_: sending_threads.append(threading.current_thread()),
+        )
     )
 
     code_sender.send_code(PHONE, RECIPIENT, "042917")
