@@ -27,8 +27,13 @@ def write_file(path: Path, content: bytes) -> None:
 
 
 def write_photo_files(settings: Settings, photo_id: str, photo: EncodedPhoto) -> None:
-    write_file(get_photo_path(settings, photo_id, PhotoVariant.FULL), photo.full)
-    write_file(get_photo_path(settings, photo_id, PhotoVariant.THUMBNAIL), photo.thumbnail)
+    try:
+        write_file(get_photo_path(settings, photo_id, PhotoVariant.FULL), photo.full)
+        write_file(get_photo_path(settings, photo_id, PhotoVariant.THUMBNAIL), photo.thumbnail)
+    except OSError:
+        # On a full volume, the partial files of each retry would use up the space that is left.
+        delete_photo_files(settings, [photo_id])
+        raise
 
 
 def delete_photo_files(settings: Settings, photo_ids: Iterable[str]) -> None:
