@@ -10,7 +10,7 @@ from sorella.badges import routes as badges_routes
 from sorella.claims import routes as claims_routes
 from sorella.context import Runtime, Services
 from sorella.core import limits
-from sorella.core.database import create_database_engine, create_session_factory
+from sorella.core.database import create_runtime_engine, create_session_factory
 from sorella.core.settings import Settings
 from sorella.endpoints import close_context
 from sorella.error_handlers import register_error_handlers
@@ -20,6 +20,7 @@ from sorella.listings import routes as listings_routes
 from sorella.media import routes as media_routes
 from sorella.messaging import routes as messaging_routes
 from sorella.moderation import routes as moderation_routes
+from sorella.moderation.commands import release_phone
 from sorella.orders import routes as orders_routes
 from sorella.request_hooks import register_request_hooks
 from sorella.shops import routes as shops_routes
@@ -46,7 +47,7 @@ BLUEPRINTS = [
 
 
 def create_runtime(settings: Settings, services: Services) -> Runtime:
-    engine = create_database_engine(settings.database_url.get_secret_value())
+    engine = create_runtime_engine(settings)
     return Runtime(create_session_factory(engine), settings, services)
 
 
@@ -60,6 +61,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app.teardown_appcontext(close_context)
     register_request_hooks(app)
     register_error_handlers(app)
+    account_commands.add_command(release_phone)
     app.cli.add_command(account_commands)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

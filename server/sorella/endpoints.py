@@ -15,6 +15,7 @@ from werkzeug.exceptions import UnsupportedMediaType
 from sorella.accounts.models import User
 from sorella.accounts.tokens import authenticate_token
 from sorella.context import Context, Runtime
+from sorella.core.database import close_session
 from sorella.core.errors import NotFoundError, UnauthorizedError, VerificationRequiredError
 from sorella.core.schemas import ErrorResponse
 from sorella.core.validation import convert_validation_error
@@ -70,7 +71,7 @@ def get_context() -> Context:
 
 def close_context(_error: BaseException | None) -> None:
     if context := g.pop("context", None):
-        context.session.close()
+        close_session(context.session)
 
 
 def get_user() -> User:

@@ -8,6 +8,7 @@ from apscheduler.schedulers.blocking import BlockingScheduler
 from sorella.accounts import jobs as accounts_jobs
 from sorella.claims import jobs as claims_jobs
 from sorella.context import Runtime
+from sorella.core.database import close_session
 from sorella.core.jobs import Job
 from sorella.core.rate_limits import delete_expired_counters
 from sorella.listings import jobs as listings_jobs
@@ -43,7 +44,7 @@ def run_jobs(runtime: Runtime, jobs: list[Job]) -> None:
         except Exception:
             logger.exception("job_failed", job=job.__name__)
         finally:
-            context.session.close()
+            close_session(context.session)
 
 
 def run_all_jobs(runtime: Runtime) -> None:
@@ -64,4 +65,5 @@ def run_scheduler(runtime: Runtime) -> None:
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,
         )
+    logger.info("worker_started", job_groups=list(JOB_GROUPS))
     scheduler.start()

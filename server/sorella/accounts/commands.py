@@ -55,13 +55,3 @@ def change_email(phone: str, email: str) -> None:
     user.email = email
     revoke_user_tokens(get_context(), user)
     commit_action("account.change_email", user)
-
-
-@command_group.command("release-phone")
-@click.argument("phone")
-def release_phone(phone: str) -> None:
-    """Free PHONE for a new account. Its current account can no longer sign in."""
-    user = lock_account(phone)
-    user.auth_subject = None
-    revoke_user_tokens(get_context(), user)
-    commit_action("account.release_phone", user)

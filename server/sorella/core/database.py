@@ -2,6 +2,7 @@
 
 import enum
 import uuid
+from contextlib import suppress
 from datetime import UTC, datetime
 from typing import Annotated, Any, TypeVar
 
@@ -21,7 +22,14 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column, sessionmaker
+
+from sorella.core.settings import Settings
+
+# The database ends a session that is idle for longer, which frees the locks of a vanished host.
+IDLE_SESSION_TIMEOUT_SECONDS = 300
+POOL_RECYCLE_SECONDS = 240
 
 # Column types of `Base.type_annotation_map`. The numbers are the width in characters and bits.
 Id = Annotated[str, 36]
@@ -88,22 +96,43 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="mysql+pymysql")
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, **connect_arguments: object) -> Engine:
+    """Return an engine that sets no limit on a statement's duration, as migrations need."""
     return create_engine(
         parse_database_url(database_url),
         isolation_level="READ COMMITTED",
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        connect_args={"charset": "utf8mb4", "connect_timeout": 5, **connect_arguments},
         pool_size=10,
         max_overflow=20,
         pool_timeout=5,
-        pool_recycle=1800,
+        pool_recycle=POOL_RECYCLE_SECONDS,
         # Statement parameters hold members' data and must not reach the logs.
         hide_parameters=True,
     )
 
 
+def create_runtime_engine(settings: Settings) -> Engine:
+    """Return the engine of the API and the worker, on which every wait has a timeout."""
+    return create_database_engine(
+        settings.database_url.get_secret_value(),
+        read_timeout=settings.database_timeout_seconds,
+        write_timeout=settings.database_timeout_seconds,
+        init_command=(
+            f"SET innodb_lock_wait_timeout = {settings.lock_timeout_seconds}, "
+            f"lock_wait_timeout = {settings.lock_timeout_seconds}, "
+            f"wait_timeout = {IDLE_SESSION_TIMEOUT_SECONDS}"
+        ),
+    )
+
+
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def close_session(session: Session) -> None:
+    """Roll back and close. A lost connection fails the rollback, which the database then does."""
+    with suppress(DBAPIError):
+        session.close()
 
 
 def lock_row(

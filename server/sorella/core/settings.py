@@ -25,6 +25,9 @@ class Settings(BaseSettings):
     time_zone: ZoneInfo
 
     trusted_proxy_count: int = Field(default=0, ge=0)
+    # Each of these waits ends before the app's own timeout of 15 seconds.
+    database_timeout_seconds: float = Field(default=10, gt=0)
+    lock_timeout_seconds: int = Field(default=8, ge=1)
     provider_timeout_seconds: float = Field(default=10, gt=0, le=10)
 
     @field_validator("public_url")

@@ -59,10 +59,8 @@ def take_down_listing(context: Context, staff: User, listing_id: str, reason: st
     return listing
 
 
-def revoke_verification(context: Context, staff: User, member: User, reason: str) -> None:
-    """Reject the locked `member`, pause her listings and tell her."""
-    member.verification = VerificationStatus.REJECTED
-    member.reject_reason = reason
+def pause_member_listings(context: Context, member: User) -> None:
+    """Take every listing of the locked `member` off sale."""
     # Sold-out listings are paused too, because a cancelled order would reactivate them.
     shop_id = context.session.scalar(select(Shop.id).where(Shop.owner_id == member.id))
     listings = context.session.scalars(
@@ -77,6 +75,13 @@ def revoke_verification(context: Context, staff: User, member: User, reason: str
     for listing in listings:
         listing.state = ListingState.PAUSED
         save_listing(context, listing)
+
+
+def revoke_verification(context: Context, staff: User, member: User, reason: str) -> None:
+    """Reject the locked `member`, pause her listings and tell her."""
+    member.verification = VerificationStatus.REJECTED
+    member.reject_reason = reason
+    pause_member_listings(context, member)
     record_audit_entry(context, staff.id, "verification.revoke", member.id)
     queue_mail(
         context,

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from sorella.audit.models import AuditEntry
+from tests.support.factories import create_listing
 
 
 @pytest.fixture
@@ -50,6 +51,15 @@ def test_released_phone_creates_a_new_account(connect, services, buyer, run_comm
     code = services.code_sender.get_last_code(phone)
     session = connect().post("/auth/verify", {"phone": phone, "code": code}).json
     assert session["user"]["id"] != buyer.id
+
+
+def test_release_phone_takes_the_listings_off_sale(context, connect, buyer, seller, run_command):
+    listing = create_listing(context, seller)
+
+    run_command("release-phone", seller.auth_subject)
+
+    assert listing.state == "paused"
+    assert connect(buyer).get("/listings").json["items"] == []
 
 
 @pytest.mark.parametrize(
