@@ -1,7 +1,6 @@
 """The application factory."""
 
 from flask import Flask
-from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sorella.account_deletion import routes as account_deletion_routes
 from sorella.accounts import routes as accounts_routes
@@ -55,9 +54,6 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask("sorella", static_folder=None)
     app.config["MAX_CONTENT_LENGTH"] = limits.MAX_JSON_BYTES
     app.extensions["sorella"] = create_runtime(settings, services)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
-    )
     app.teardown_appcontext(close_context)
     register_request_hooks(app)
     register_error_handlers(app)

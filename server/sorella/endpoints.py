@@ -10,7 +10,7 @@ from flask import Request, Response, current_app, g, request
 from pydantic import BaseModel, ValidationError
 from spectree import Response as ResponseSpec
 from spectree import SpecTree
-from werkzeug.exceptions import UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from sorella.accounts.models import User
 from sorella.accounts.tokens import authenticate_token
@@ -97,6 +97,17 @@ def authorize_request(access: Access) -> None:
     g.user = user
 
 
+def parse_json_body() -> None:
+    """Parse and cache the body. Spectree alone would treat a malformed one as `{}`."""
+    if len(request.get_data()) != request.content_length:
+        # Werkzeug truncates a chunked body at the size limit, and raises only on the next read.
+        request.stream.read(1)
+    try:
+        request.get_json()
+    except RecursionError as error:
+        raise BadRequest from error
+
+
 def define_endpoint(access: Access, *, status: int = 200) -> Callable[[View], View]:
     """Turn a typed function into an API operation.
 
@@ -120,7 +131,7 @@ def define_endpoint(access: Access, *, status: int = 200) -> Callable[[View], Vi
         )
         @wraps(view)
         def run_view(**arguments: Any) -> tuple[BaseModel | str, int]:
-            if any(arguments.get(name, True) is None for name in ("json", "form")):
+            if "form" in annotations and arguments["form"] is None:
                 raise UnsupportedMediaType
             body = view(**arguments)
             if request.method != "GET":
@@ -130,6 +141,8 @@ def define_endpoint(access: Access, *, status: int = 200) -> Callable[[View], Vi
         @wraps(run_view)
         def handle_request(**arguments: Any) -> Response:
             authorize_request(access)
+            if "json" in annotations:
+                parse_json_body()
             return cast(Response, run_view(**arguments))
 
         return handle_request

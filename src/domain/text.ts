@@ -1,9 +1,10 @@
+// C0 and C1 controls other than tab and newline, the byte order mark and unpaired surrogates.
 // eslint-disable-next-line no-control-regex
-const CONTROL_CHARACTERS = /[\x00-\x08\x0b-\x1f\x7f-\x9f]/g;
+const UNSTORABLE_CHARACTERS = /[\x00-\x08\x0b-\x1f\x7f-\x9f\ufeff\ud800-\udfff]/gu;
 
 /** Composes to NFC, drops control characters and trims, as the server does. */
 export function normalizeText(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+  return text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
 }
 
 export function normalizeLine(text: string): string {

@@ -46,6 +46,15 @@ def grant_staff_role(phone: str) -> None:
     commit_action("account.grant_staff", user)
 
 
+@command_group.command("revoke-staff")
+@click.argument("phone")
+def revoke_staff_role(phone: str) -> None:
+    """Take the staff role from the account that signs in with PHONE."""
+    user = lock_account(phone)
+    user.role = Role.MEMBER
+    commit_action("account.revoke_staff", user)
+
+
 @command_group.command("change-email")
 @click.argument("phone")
 @click.argument("email", type=normalize_email)

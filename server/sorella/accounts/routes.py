@@ -1,6 +1,7 @@
 from flask import Blueprint, request
 
 from sorella.accounts.addresses import add_address, fetch_addresses
+from sorella.accounts.client_addresses import resolve_client_address
 from sorella.accounts.phones import build_phone_regions, normalize_phone
 from sorella.accounts.schemas import (
     AddressPage,
@@ -33,7 +34,12 @@ def request_code(json: CodeRequest) -> CodeRequestResponse:
     """Send a sign-in code. The response is the same whether or not the number has an account."""
     context = get_context()
     phone = normalize_phone(json.phone, context.settings.phone_region)
-    issue_code(context, phone, json.email, request.remote_addr or "")
+    client_address = resolve_client_address(
+        request.remote_addr or "",
+        request.headers.get("X-Forwarded-For", ""),
+        context.settings.trusted_proxies,
+    )
+    issue_code(context, phone, json.email, client_address)
     return CodeRequestResponse(phone=phone)
 
 

@@ -9,8 +9,8 @@ from pydantic.alias_generators import to_camel
 
 from sorella.core import limits
 
-# C0 and C1 controls other than tab and newline, and unpaired surrogates.
-UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff]")
+# C0 and C1 controls other than tab and newline, the byte order mark and unpaired surrogates.
+UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\x7f-\x9f\ufeff\ud800-\udfff]")
 
 
 class ApiModel(BaseModel):

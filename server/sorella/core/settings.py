@@ -3,7 +3,7 @@
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, IPvAnyNetwork, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,7 +24,8 @@ class Settings(BaseSettings):
     phone_region: str = Field(pattern=r"^[A-Z]{2}$")
     time_zone: ZoneInfo
 
-    trusted_proxy_count: int = Field(default=0, ge=0)
+    # The peers whose X-Forwarded-For header counts, as a JSON list of addresses or networks.
+    trusted_proxies: tuple[IPvAnyNetwork, ...] = ()
     # Each of these waits ends before the app's own timeout of 15 seconds.
     database_timeout_seconds: float = Field(default=10, gt=0)
     lock_timeout_seconds: int = Field(default=8, ge=1)

@@ -4,7 +4,7 @@ import threading
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageFile, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageFile, ImageOps
 
 from sorella.core import limits
 from sorella.core.errors import InvalidFieldsError
@@ -13,6 +13,17 @@ FULL_SIZE = (1600, 1600)
 THUMBNAIL_SIZE = (480, 576)
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 25 megapixels. Choose a smaller one."
+# What turns the stored pixels of each EXIF orientation upright.
+ORIENTATION_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+JPEG_SCAN_MARKER = b"\xff\xda"
 
 # Phones and browsers display a JPEG whose pixel data ends early, so it is accepted here too.
 ImageFile.LOAD_TRUNCATED_IMAGES = True
@@ -53,17 +64,38 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
     return image.convert("RGB")
 
 
-def decode_photo(content: bytes) -> Image.Image:
-    image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the EXIF block, and raises if any tag is mistyped.
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except IndexError:
+        # The orientation tag has no value.
+        return image
+    transposition = ORIENTATION_TRANSPOSITIONS.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
+
+
+def check_decoding_cost(image: Image.Image, content: bytes) -> None:
+    """Refuse, from its headers alone, a photo that would take too much memory or time."""
     if image.width * image.height > limits.MAX_PHOTO_PIXELS:
         raise InvalidFieldsError({"file": TOO_MANY_PIXELS_MESSAGE})
+    if max(image.size) > min(image.size) * limits.MAX_PHOTO_ASPECT_RATIO:
+        raise InvalidFieldsError({"file": "This photo is too narrow. Crop it or choose another."})
+    # Each scan is a pass over every pixel, and can be a few bytes long.
+    if image.format != "PNG" and content.count(JPEG_SCAN_MARKER) > limits.MAX_JPEG_SCAN_COUNT:
+        raise InvalidFieldsError({"file": describe_unreadable_content(content)})
+
+
+def decode_photo(content: bytes) -> Image.Image:
+    image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
+    check_decoding_cost(image, content)
     if image.mode == "I;16":
         image = image.point(lambda value: value / 257).convert("L")
     elif image.mode in ("P", "1"):
         # Pillow resamples these modes by nearest neighbor.
         image = image.convert("RGBA")
     image.thumbnail(FULL_SIZE)
-    return convert_to_srgb(ImageOps.exif_transpose(image))
+    return convert_to_srgb(apply_orientation(image))
 
 
 def encode_jpeg(image: Image.Image, quality: int) -> bytes:

@@ -43,7 +43,7 @@ def count_open_alerts(context: Context) -> int:
     ).scalar_one()
 
 
-def list_open_alerts(context: Context, query: PageQuery) -> OrderAlertPage:
+def list_open_alerts(context: Context, staff: User, query: PageQuery) -> OrderAlertPage:
     """List the open alerts, oldest first."""
     statement = (
         select(Order)
@@ -53,12 +53,17 @@ def list_open_alerts(context: Context, query: PageQuery) -> OrderAlertPage:
     page = fetch_page(
         context.session, statement, query, [Order.alert_at, Order.id], is_descending=False
     )
+    # Staff who are the buyer or the seller do not receive the provider's answers.
+    disclosed_ids = [
+        order.id
+        for order in page.rows
+        if order.alert_type in REFUSAL_ALERT_TYPES
+        and staff.id not in (order.buyer_id, order.seller_id)
+    ]
     refusals = context.session.execute(
         select(PaymentAttempt.subject_id, PaymentAttempt.reason)
         .where(
-            PaymentAttempt.subject_id.in_(
-                order.id for order in page.rows if order.alert_type in REFUSAL_ALERT_TYPES
-            ),
+            PaymentAttempt.subject_id.in_(disclosed_ids),
             PaymentAttempt.operation_type != OperationType.CHARGE,
             PaymentAttempt.reason.is_not(None),
         )

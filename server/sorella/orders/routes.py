@@ -139,7 +139,7 @@ def receive_courier_event(json: CourierEventRequest) -> None:
 @define_endpoint(Access.STAFF)
 def list_order_alerts(query: PageQuery) -> OrderAlertPage:
     """List the open order alerts, oldest first."""
-    return alerts.list_open_alerts(get_context(), query)
+    return alerts.list_open_alerts(get_context(), get_user(), query)
 
 
 @blueprint.post("/staff/order-alerts/<order_id>/retry")

@@ -22,6 +22,14 @@ def test_grant_staff_opens_staff_routes(connect, buyer, run_command):
     assert connect(buyer).get("/staff/verification-requests").status_code == 200
 
 
+def test_revoke_staff_closes_staff_routes_to_an_open_session(connect, staff, run_command):
+    client = connect(staff)
+
+    run_command("revoke-staff", staff.auth_subject)
+
+    assert client.get("/staff/verification-requests").status_code == 404
+
+
 def test_change_email_redirects_codes(connect, services, buyer, run_command):
     run_command("change-email", buyer.auth_subject, "New@Example.com")
 
@@ -77,6 +85,7 @@ def test_command_revokes_tokens(connect, buyer, run_command, command, arguments)
     ("command", "arguments", "expected_action"),
     [
         ("grant-staff", [], "account.grant_staff"),
+        ("revoke-staff", [], "account.revoke_staff"),
         ("change-email", ["new@example.com"], "account.change_email"),
         ("release-phone", [], "account.release_phone"),
     ],

@@ -1,0 +1,1 @@
+from tests.support.marketplace import marketplace  # noqa: F401
