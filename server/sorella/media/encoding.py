@@ -1,6 +1,6 @@
 """Decodes an upload and re-encodes it as upright sRGB JPEGs without metadata."""
 
-import threading
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -28,8 +28,9 @@ JPEG_SCAN_MARKER = b"\xff\xda"
 # Phones and browsers display a JPEG whose pixel data ends early, so it is accepted here too.
 ImageFile.LOAD_TRUNCATED_IMAGES = True
 
-# Decoding the largest photo takes about 200 MB, so a process decodes one at a time.
-decode_lock = threading.Lock()
+# Decoding the largest photo takes about 200 MB, so a process converts one at a time. A lock is not
+# enough, because malloc keeps freed memory in a separate arena for each request thread.
+conversion_executor = ThreadPoolExecutor(1, "photo-converter")
 
 
 @dataclass(frozen=True)
@@ -89,6 +90,8 @@ def check_decoding_cost(image: Image.Image, content: bytes) -> None:
 def decode_photo(content: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
     check_decoding_cost(image, content)
+    # A large JPEG is decoded at a fraction of its size.
+    image.draft(None, FULL_SIZE)
     if image.mode == "I;16":
         image = image.point(lambda value: value / 257).convert("L")
     elif image.mode in ("P", "1"):
@@ -105,10 +108,9 @@ def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     return output.getvalue()
 
 
-def encode_photo(content: bytes) -> EncodedPhoto:
+def convert_photo(content: bytes) -> EncodedPhoto:
     try:
-        with decode_lock:
-            image = decode_photo(content)
+        image = decode_photo(content)
     except Image.DecompressionBombError as error:
         raise InvalidFieldsError({"file": TOO_MANY_PIXELS_MESSAGE}) from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -117,3 +119,7 @@ def encode_photo(content: bytes) -> EncodedPhoto:
         full=encode_jpeg(image, quality=82),
         thumbnail=encode_jpeg(ImageOps.fit(image, THUMBNAIL_SIZE), quality=66),
     )
+
+
+def encode_photo(content: bytes) -> EncodedPhoto:
+    return conversion_executor.submit(convert_photo, content).result()

@@ -168,6 +168,16 @@ def test_code_allows_five_attempts(client, request_code, wrong_count, expected_s
     assert verify_code(client, code).status_code == expected_status
 
 
+def test_resending_after_five_wrong_tries_ends_at_the_hourly_limit(client, request_code):
+    for _ in range(5):
+        code = request_code()
+        for _ in range(5):
+            verify_code(client, derive_wrong_code(code))
+
+    assert client.post("/auth/request-code", {"phone": PHONE}).status_code == 429
+    assert verify_code(client, code).status_code == 429
+
+
 def test_concurrent_guesses_share_five_attempts(client, request_code):
     guess = {"phone": PHONE, "code": derive_wrong_code(request_code())}
 

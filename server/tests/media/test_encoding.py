@@ -1,5 +1,3 @@
-import struct
-import zlib
 from io import BytesIO
 
 import pytest
@@ -8,6 +6,7 @@ from PIL import ExifTags, Image, ImageCms
 from sorella.core.errors import InvalidFieldsError
 from sorella.media.encoding import THUMBNAIL_SIZE, encode_photo
 from tests.support.factories import create_jpeg, encode_image
+from tests.support.images import declare_png_size
 
 RED = (255, 0, 0)
 WHITE = (255, 255, 255)
@@ -31,12 +30,6 @@ def get_refusal_message(content):
     with pytest.raises(InvalidFieldsError) as refusal:
         encode_photo(content)
     return refusal.value.message
-
-
-def declare_png_size(width, height):
-    content = encode_image(Image.new("RGB", (1, 1)), "PNG")
-    header = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
-    return content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
 
 
 @pytest.mark.parametrize("orientation", range(1, 9))
@@ -104,6 +97,21 @@ def test_photo_keeps_its_color(content, expected_color):
 
 def test_jpeg_whose_pixel_data_ends_early_is_accepted():
     assert decode_full_photo(create_jpeg()[:-20]).size == (60, 72)
+
+
+@pytest.mark.parametrize(
+    ("valid_entry", "damaged_entry", "expected_size"),
+    [
+        pytest.param(b"\x01\x1a\0\x05", b"\x01\x1a\0\x02", (40, 80), id="resolution-as-text"),
+        pytest.param(b"\x01\x12\0\x03\0\0\0\x01", b"\x01\x12\0\x03\0\0\0\0", (80, 40), id="empty"),
+    ],
+)
+def test_photo_with_a_damaged_exif_tag_is_accepted(valid_entry, damaged_entry, expected_size):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    content = encode_image(Image.new("RGB", (80, 40)), exif=exif)
+
+    assert decode_full_photo(content.replace(valid_entry, damaged_entry)).size == expected_size
 
 
 def test_thumbnail_has_card_size():

@@ -196,11 +196,12 @@ def get_path_parameters(marketplace, path, sample):
     }
 
 
-def send_sample(marketplace, role, request_name):
+def send_sample(marketplace, role, request_name, **overrides):
+    """Send the sample as `role`. Keyword arguments override JSON fields."""
     method, path, *_ = request_name.split()
     sample = get_sample(marketplace, role, request_name)
     url = path.format(**get_path_parameters(marketplace, path, sample))
-    body_options = {} if sample.body is None else {"json": sample.body}
+    body_options = {} if sample.body is None else {"json": {**sample.body, **overrides}}
     return marketplace.send_request(
         role, method, url, query_string=sample.query, **body_options, **sample.options
     )
