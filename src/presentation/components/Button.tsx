@@ -8,7 +8,10 @@ import { Touchable } from './Touchable';
 export type ButtonVariant =
   'primary' | 'secondary' | 'text' | 'danger' | 'dangerSecondary' | 'dangerText';
 
-const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
+const VARIANT_APPEARANCES: Record<
+  ButtonVariant,
+  { background?: ColorName; foreground: ColorName }
+> = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'primarySoft', foreground: 'primary' },
   text: { foreground: 'primary' },
@@ -43,7 +46,7 @@ export function Button({
   style,
 }: Props) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, foreground } = VARIANT_APPEARANCES[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}

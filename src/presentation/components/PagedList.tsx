@@ -8,7 +8,7 @@ import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
-import { LoadFailure } from './EmptyState';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { RowsSkeleton } from './Skeleton';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -47,11 +47,7 @@ export function PagedList<Item extends { id: string }>({
     if (data && !hasNextPage) {
       return emptyState;
     }
-    return isError || query.isPaused ? (
-      <LoadFailure error={query.error} onRetry={query.refetch} />
-    ) : (
-      skeleton
-    );
+    return <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>;
   }
 
   function renderFooter() {

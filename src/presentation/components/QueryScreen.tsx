@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { getErrorCode } from '../../data/api/ApiError';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
-import { LoadFailure } from './EmptyState';
 import { Header } from './Header';
+import { QueryPlaceholder } from './QueryPlaceholder';
 import { type FrameProps, Screen } from './Screen';
 import { DetailSkeleton } from './Skeleton';
 
@@ -32,11 +32,7 @@ export function QueryScreen<Data>({
   }
   return (
     <Screen header={<Header title={title} />} background={background}>
-      {query.isError || query.isPaused ? (
-        <LoadFailure error={query.error} onRetry={query.refetch} />
-      ) : (
-        skeleton
-      )}
+      <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import {
   type Colors,
   DARK_CATEGORY_TINTS,
-  DARK_COLORS,
+  DARK_PALETTE,
   LIGHT_CATEGORY_TINTS,
-  LIGHT_COLORS,
+  LIGHT_PALETTE,
 } from './colors';
 import { createTypography, type Typography } from './typography';
 
@@ -28,7 +28,7 @@ export function ThemeProvider({ fontScale, children }: PropsWithChildren<{ fontS
   const theme = useMemo(
     () => ({
       isDark,
-      colors: isDark ? DARK_COLORS : LIGHT_COLORS,
+      colors: isDark ? DARK_PALETTE : LIGHT_PALETTE,
       categoryTints: isDark ? DARK_CATEGORY_TINTS : LIGHT_CATEGORY_TINTS,
       typography: createTypography(fontScale),
       isLargeText: fontScale >= LARGE_TEXT_SCALE,

@@ -1,9 +1,9 @@
 import {
   BRAND_GRADIENT,
   DARK_CATEGORY_TINTS,
-  DARK_COLORS,
+  DARK_PALETTE,
   LIGHT_CATEGORY_TINTS,
-  LIGHT_COLORS,
+  LIGHT_PALETTE,
 } from './colors';
 
 const MIN_CONTRAST = 4.5;
@@ -24,8 +24,8 @@ function calculateContrast(colors) {
 }
 
 it.each([
-  ['light', LIGHT_COLORS, LIGHT_CATEGORY_TINTS],
-  ['dark', DARK_COLORS, DARK_CATEGORY_TINTS],
+  ['light', LIGHT_PALETTE, LIGHT_CATEGORY_TINTS],
+  ['dark', DARK_PALETTE, DARK_CATEGORY_TINTS],
 ])('keeps every text color readable in the %s theme', (_name, colors, tints) => {
   const pairs = [
     ...['text', 'textMuted', ...TONES].flatMap(text =>

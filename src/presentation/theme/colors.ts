@@ -1,4 +1,4 @@
-const CONSTANT_COLORS = {
+const CONSTANT_PALETTE = {
   accent: '#C81E9B',
   /** Text and icons on the brand gradient, the accent and the photo viewer. */
   onBrand: '#FFFFFF',
@@ -10,8 +10,8 @@ const CONSTANT_COLORS = {
   viewerBackground: '#000000',
 };
 
-export const LIGHT_COLORS = {
-  ...CONSTANT_COLORS,
+export const LIGHT_PALETTE = {
+  ...CONSTANT_PALETTE,
   background: '#FFFFFF',
   /** The ground of a screen made of cards. */
   groupedBackground: '#F6F5FA',
@@ -36,11 +36,11 @@ export const LIGHT_COLORS = {
   neutralSoft: '#EBE9F2',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+export type Colors = typeof LIGHT_PALETTE;
 export type ColorName = keyof Colors;
 
-export const DARK_COLORS: Colors = {
-  ...CONSTANT_COLORS,
+export const DARK_PALETTE: Colors = {
+  ...CONSTANT_PALETTE,
   scrim: 'rgba(0, 0, 0, 0.62)',
   background: '#0E0B1E',
   groupedBackground: '#0E0B1E',

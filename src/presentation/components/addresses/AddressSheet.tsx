@@ -12,10 +12,10 @@ import {
 } from '../../../domain/addresses';
 import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import { Button } from '../Button';
-import { LoadFailure } from '../EmptyState';
 import { ErrorNotice } from '../ErrorNotice';
 import { OfflineHint } from '../Offline';
 import { OptionCard } from '../OptionCard';
+import { QueryPlaceholder } from '../QueryPlaceholder';
 import { Sheet } from '../Sheet';
 import { RowsSkeleton } from '../Skeleton';
 import { Column } from '../Stack';
@@ -97,10 +97,10 @@ function AddressChooser({
   }
 
   if (!addresses) {
-    return query.isError || query.isPaused ? (
-      <LoadFailure error={query.error} onRetry={query.refetch} />
-    ) : (
-      <RowsSkeleton rowCount={2} />
+    return (
+      <QueryPlaceholder query={query}>
+        <RowsSkeleton rowCount={2} />
+      </QueryPlaceholder>
     );
   }
   if (isAdding || addresses.length === 0) {

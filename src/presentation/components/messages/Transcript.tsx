@@ -2,7 +2,7 @@ import { listPageItems, type PagedQuery } from '../../../data/queries/pagination
 import { formatDayAndTime } from '../../../domain/dates';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../Button';
-import { LoadFailure } from '../EmptyState';
+import { QueryPlaceholder } from '../QueryPlaceholder';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { MessageBubble } from './MessageBubble';
@@ -13,10 +13,10 @@ const SIDE_LABELS = { buyer: 'Buyer', seller: 'Seller' };
 /** Two members' conversation as staff read it, oldest first, with the seller on the right. */
 export function Transcript({ query }: { query: PagedQuery<Schemas['TranscriptMessage']> }) {
   if (!query.data) {
-    return query.isError || query.isPaused ? (
-      <LoadFailure error={query.error} onRetry={query.refetch} />
-    ) : (
-      <MessagesSkeleton />
+    return (
+      <QueryPlaceholder query={query}>
+        <MessagesSkeleton />
+      </QueryPlaceholder>
     );
   }
   const messages = listPageItems(query.data).reverse();

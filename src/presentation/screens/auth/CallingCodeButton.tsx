@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePhoneRegionsQuery } from '../../../data/queries/auth';
 import { filterPhoneRegions, formatCallingCode } from '../../../domain/phones';
-import { LoadFailure } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Sheet } from '../../components/Sheet';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { StatusHero } from '../../components/StatusHero';
@@ -22,10 +22,10 @@ interface Props {
 function RegionRows({ region, onChange, searchText }: Props & { searchText: string }) {
   const query = usePhoneRegionsQuery();
   if (!query.data) {
-    return query.isError || query.isPaused ? (
-      <LoadFailure error={query.error} onRetry={query.refetch} />
-    ) : (
-      <RowsSkeleton />
+    return (
+      <QueryPlaceholder query={query}>
+        <RowsSkeleton />
+      </QueryPlaceholder>
     );
   }
   const matches = filterPhoneRegions(query.data, searchText);

@@ -15,10 +15,10 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
+import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { CheckoutItem } from './CheckoutItem';
-import { PaymentSheet } from './PaymentSheet';
 import { useCheckout } from './useCheckout';
 
 const ADDRESS_PRIVACY_NOTE = 'The seller never sees your address.';

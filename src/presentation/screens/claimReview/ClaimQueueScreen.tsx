@@ -13,6 +13,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
+import { useSearchText } from '../../hooks/useSearchText';
 import { spacing } from '../../theme';
 
 const STATUS_LABELS = { open: 'Open', decided: 'Decided' };
@@ -34,8 +35,7 @@ const EMPTY_STATES = {
 export function ClaimQueueScreen() {
   const { limits } = useConfig();
   const [status, setStatus] = useState<keyof typeof STATUS_LABELS>('open');
-  const [searchText, setSearchText] = useState('');
-  const reference = searchText.trim();
+  const { typedText, setTypedText, searchText: reference, applyText } = useSearchText();
   const query = useClaimQueueQuery(reference ? { status, q: reference } : { status });
 
   return (
@@ -50,8 +50,8 @@ export function ClaimQueueScreen() {
           autoCorrect={false}
           returnKeyType="search"
           maxLength={limits.maxSearchLength}
-          value={searchText}
-          onChangeText={setSearchText}
+          value={typedText}
+          onChangeText={setTypedText}
         />
       </Column>
       <PagedList
@@ -68,7 +68,7 @@ export function ClaimQueueScreen() {
               icon="search-x"
               title="Nothing found"
               message={`No ${status} claim has this order reference.`}
-              action={{ label: 'Clear search', onPress: () => setSearchText('') }}
+              action={{ label: 'Clear search', onPress: () => applyText('') }}
             />
           ) : (
             <EmptyState {...EMPTY_STATES[status]} />

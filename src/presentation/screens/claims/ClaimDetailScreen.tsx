@@ -4,6 +4,7 @@ import { useClaimQuery } from '../../../data/queries/claims';
 import { useFormatMoney } from '../../../data/queries/config';
 import type { Claim } from '../../../domain/claims';
 import { Button } from '../../components/Button';
+import { BuyerProtectionRow } from '../../components/BuyerProtectionRow';
 import { Card, RowGroup } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
@@ -82,11 +83,7 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
                 navigation.navigate('OrderDetail', { orderId: claim.orderId }, { pop: true })
               }
             />
-            <ListRow
-              icon="shield-check"
-              label="How buyer protection works"
-              onPress={() => navigation.navigate('BuyerProtection')}
-            />
+            <BuyerProtectionRow />
             <ListRow
               icon="life-buoy"
               label="Get help"

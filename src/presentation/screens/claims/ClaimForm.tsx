@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { useCreateClaimMutation } from '../../../data/queries/claims';
 import { useConfig, useFormatMoney } from '../../../data/queries/config';
@@ -11,7 +11,7 @@ import { REASON_WORDING } from '../../components/claims/reasons';
 import { DetailRow } from '../../components/DetailRow';
 import { Field } from '../../components/Field';
 import { OptionCard } from '../../components/OptionCard';
-import { PhotosField } from '../../components/photos/PhotosField';
+import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -86,20 +86,13 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         multiline
         characterLimit={limits.maxClaimTextLength}
       />
-      <Controller
+      <FormPhotosField
         control={form.control}
         name="photos"
-        render={({ field, fieldState }) => (
-          <PhotosField
-            label="Photos"
-            subject="the problem"
-            hint={wording?.photoHint ?? 'Show the problem up close, and the whole item.'}
-            error={fieldState.error?.message}
-            maxCount={limits.maxClaimPhotoCount}
-            photos={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Photos"
+        subject="the problem"
+        hint={wording?.photoHint ?? 'Show the problem up close, and the whole item.'}
+        maxCount={limits.maxClaimPhotoCount}
       />
       {isLargeText && refundRow}
     </Screen>

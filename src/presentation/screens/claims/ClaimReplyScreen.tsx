@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
-import { Controller } from 'react-hook-form';
 
 import { useClaimQuery, useReplyToClaimMutation } from '../../../data/queries/claims';
 import { useConfig } from '../../../data/queries/config';
@@ -8,7 +7,7 @@ import { createReplySchema, type StatementValues } from '../../../domain/claimFo
 import type { Claim } from '../../../domain/claims';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
-import { PhotosField } from '../../components/photos/PhotosField';
+import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
@@ -62,20 +61,13 @@ function ReplyForm({ claim, draftKey, onSent }: FormProps) {
         multiline
         characterLimit={limits.maxClaimTextLength}
       />
-      <Controller
+      <FormPhotosField
         control={form.control}
         name="photos"
-        render={({ field, fieldState }) => (
-          <PhotosField
-            label="Photos (optional)"
-            subject="the item"
-            hint="Photos from before pickup help most: the item, and how you packed it."
-            error={fieldState.error?.message}
-            maxCount={limits.maxClaimPhotoCount}
-            photos={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Photos (optional)"
+        subject="the item"
+        hint="Photos from before pickup help most: the item, and how you packed it."
+        maxCount={limits.maxClaimPhotoCount}
       />
     </Screen>
   );

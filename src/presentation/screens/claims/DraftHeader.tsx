@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { useDraftValue } from '../../../store/drafts';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardDraftButton } from '../../components/DiscardDraftButton';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 
 interface Props {
@@ -16,44 +13,22 @@ interface Props {
 /** The header of a form that keeps its draft when closed, with a button to discard the draft. */
 export function DraftHeader({ title, draftKey, isSubmitting }: Props) {
   const navigation = useNavigation();
-  const hasDraft = useDraftValue(draftKey) !== undefined;
   const deleteDraft = useDeleteDraft(draftKey);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function discardDraft() {
-    setIsConfirming(false);
     deleteDraft();
     navigation.goBack();
   }
 
   return (
-    <>
-      <Header
-        title={title}
-        leading="close"
-        trailing={
-          hasDraft && (
-            <IconButton
-              icon="trash-2"
-              label="Discard draft"
-              isDisabled={isSubmitting}
-              onPress={() => setIsConfirming(true)}
-            />
-          )
-        }
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon="trash-2"
-        tone="danger"
-        title="Discard this draft?"
-        message="What you wrote and the photos you added will be removed. Nothing has been sent."
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        onConfirm={discardDraft}
-        isAvailableOffline
-      />
-    </>
+    <Header
+      title={title}
+      leading="close"
+      trailing={
+        !isSubmitting && (
+          <DiscardDraftButton mode="statement" draftKey={draftKey} onDiscard={discardDraft} />
+        )
+      }
+    />
   );
 }

@@ -5,10 +5,10 @@ import type { CardList } from '../../../data/queries/cardLists';
 import { listPageItems } from '../../../data/queries/pagination';
 import { MEMBER_MADE_CATEGORIES } from '../../../domain/search';
 import { Button } from '../../components/Button';
-import { LoadFailure } from '../../components/EmptyState';
 import { TileSkeleton } from '../../components/listings/ListingGrid';
 import { ListingTile } from '../../components/listings/ListingTile';
 import { Notice } from '../../components/Notice';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Skeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -46,19 +46,18 @@ function MemberMadeListings({ query }: Pick<CardList, 'query'>) {
       </View>
     );
   }
-  if (query.isError || query.isPaused) {
-    return <LoadFailure error={query.error} onRetry={query.refetch} />;
-  }
   return (
-    <Skeleton>
-      <Row style={[styles.strip, styles.clipped]}>
-        {[0, 1, 2].map(index => (
-          <View key={index} style={styles.tile}>
-            <TileSkeleton />
-          </View>
-        ))}
-      </Row>
-    </Skeleton>
+    <QueryPlaceholder query={query}>
+      <Skeleton>
+        <Row style={[styles.strip, styles.clipped]}>
+          {[0, 1, 2].map(index => (
+            <View key={index} style={styles.tile}>
+              <TileSkeleton />
+            </View>
+          ))}
+        </Row>
+      </Skeleton>
+    </QueryPlaceholder>
   );
 }
 

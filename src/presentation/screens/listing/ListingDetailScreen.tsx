@@ -8,11 +8,11 @@ import { useIsOnline } from '../../../data/api/connection';
 import type { ListingCard } from '../../../data/queries/cardLists';
 import { type Listing, useCachedCard, useListingQuery } from '../../../data/queries/listings';
 import { Button } from '../../components/Button';
-import { LoadFailure } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/Offline';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
@@ -98,15 +98,13 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   }
   return (
     <Screen header={<Header title="Listing" />} background="grouped">
-      {query.isError || query.isPaused ? (
-        <LoadFailure error={query.error} onRetry={query.refetch} />
-      ) : (
+      <QueryPlaceholder query={query}>
         <Skeleton>
           <SkeletonBlock height={380} radius={radii.card} />
           <SkeletonBlock height={120} radius={radii.card} />
           <SkeletonBlock height={68} radius={radii.card} />
         </Skeleton>
-      )}
+      </QueryPlaceholder>
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react
 import type { PagedQuery } from '../../../data/queries/pagination';
 import { createMessageRows, type Message, type MessageRow } from '../../../domain/messages';
 import { Button } from '../../components/Button';
-import { LoadFailure } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { MessageBubble } from '../../components/messages/MessageBubble';
 import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing, useTheme } from '../../theme';
@@ -72,16 +72,14 @@ function HistoryStart({ query }: { query: PagedQuery<Message> }) {
 /** The messages, anchored to the newest. `children` are drawn below it. */
 export function MessageList({ ref, messages, historyQuery, counterpartName, children }: Props) {
   const rows = useMemo(() => createMessageRows(messages), [messages]);
-  const { data, hasNextPage, isError, isPaused, fetchNextPage } = historyQuery;
+  const { data, hasNextPage, isError, fetchNextPage } = historyQuery;
 
   if (!data) {
     return (
       <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
-        {isError || isPaused ? (
-          <LoadFailure error={historyQuery.error} onRetry={historyQuery.refetch} />
-        ) : (
+        <QueryPlaceholder query={historyQuery}>
           <MessagesSkeleton />
-        )}
+        </QueryPlaceholder>
         {children}
       </ScrollView>
     );

@@ -6,7 +6,7 @@ import { useOrderCommandMutation } from '../../../data/queries/orders';
 import type { Order } from '../../../domain/orders';
 import { Button } from '../../components/Button';
 import { OfflineHint } from '../../components/Offline';
-import { PaymentSheet } from '../checkout/PaymentSheet';
+import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { SaleButtons } from './SaleButtons';
 import type { RequestCommand } from './useCommandSheet';
 

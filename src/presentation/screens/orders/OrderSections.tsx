@@ -4,6 +4,7 @@ import { useFormatMoney } from '../../../data/queries/config';
 import { formatAddress } from '../../../domain/addresses';
 import { formatConditionAndSize, type Order } from '../../../domain/orders';
 import { BuyerAmounts, SubtotalRow } from '../../components/BuyerAmounts';
+import { BuyerProtectionRow } from '../../components/BuyerProtectionRow';
 import { Card, Divider, RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { ItemRow } from '../../components/ItemRow';
@@ -86,7 +87,6 @@ export function AmountsSection({ order }: Props) {
 }
 
 export function DetailsSection({ order }: Props) {
-  const navigation = useNavigation();
   const address = order.deliveryAddress ?? order.pickupAddress;
   return (
     <RowGroup>
@@ -97,11 +97,7 @@ export function DetailsSection({ order }: Props) {
           description={formatAddress(address)}
         />
       )}
-      <ListRow
-        icon="shield-check"
-        label="How buyer protection works"
-        onPress={() => navigation.navigate('BuyerProtection')}
-      />
+      <BuyerProtectionRow />
     </RowGroup>
   );
 }

@@ -1,9 +1,28 @@
 import { formatDay } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
-import { formatDeadline, formatPickupWindow, type OrderSummary } from '../../../domain/orders';
-import { getCancellationCause } from './orderNotice';
+import {
+  formatDeadline,
+  formatPickupWindow,
+  type Order,
+  type OrderSummary,
+} from '../../../domain/orders';
+import type { Schemas } from '../../../types/api';
 
 const PAYOUT_PHRASES = { scheduled: 'payout scheduled', sent: 'paid out', failed: 'payout failed' };
+
+const CANCELLATION_CAUSES: Record<Schemas['CancellationReason'], string> = {
+  payment_expired: 'Not paid in time',
+  declined: 'Declined by the seller',
+  acceptance_expired: 'Not accepted in time',
+  delivery_failed: 'Couldn’t be delivered',
+};
+
+export function getCancellationCause(order: Pick<Order, 'cancellationReason' | 'role'>): string {
+  if (order.cancellationReason === 'declined' && order.role !== 'buyer') {
+    return 'Declined';
+  }
+  return order.cancellationReason ? CANCELLATION_CAUSES[order.cancellationReason] : 'Cancelled';
+}
 
 export function getNetLabel({ role }: OrderSummary): string {
   return role === 'manager' ? 'Seller receives' : 'You receive';

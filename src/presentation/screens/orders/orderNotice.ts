@@ -3,22 +3,9 @@ import { formatDeadline, type Order } from '../../../domain/orders';
 import type { Schemas } from '../../../types/api';
 import type { IconName } from '../../components/Icon';
 import type { NoticeProps } from '../../components/Notice';
+import { getPaymentNotice } from '../../components/payment/paymentNotice';
 import type { Tone } from '../../theme';
-import { getPaymentNotice } from '../checkout/paymentNotice';
-
-const CANCELLATION_CAUSES: Record<Schemas['CancellationReason'], string> = {
-  payment_expired: 'Not paid in time',
-  declined: 'Declined by the seller',
-  acceptance_expired: 'Not accepted in time',
-  delivery_failed: 'Couldn’t be delivered',
-};
-
-export function getCancellationCause(order: Pick<Order, 'cancellationReason' | 'role'>): string {
-  if (order.cancellationReason === 'declined' && order.role !== 'buyer') {
-    return 'Declined';
-  }
-  return order.cancellationReason ? CANCELLATION_CAUSES[order.cancellationReason] : 'Cancelled';
-}
+import { getCancellationCause } from './orderLabels';
 
 function createNotice(tone: Tone, icon: IconName, title: string, message: string): NoticeProps {
   return { tone, icon, title, message };

@@ -7,6 +7,7 @@ import { useMyShopQuery } from '../../../data/queries/myShop';
 import { useSavedCountQuery } from '../../../data/queries/savedListings';
 import { formatCount } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
+import { BuyerProtectionRow } from '../../components/BuyerProtectionRow';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
@@ -73,11 +74,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
           label="Blocked members"
           onPress={() => navigation.navigate('BlockedMembers')}
         />
-        <ListRow
-          icon="shield-check"
-          label="How buyer protection works"
-          onPress={() => navigation.navigate('BuyerProtection')}
-        />
+        <BuyerProtectionRow />
         <ListRow
           icon="life-buoy"
           label="Help and privacy"

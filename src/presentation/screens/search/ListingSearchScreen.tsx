@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useFormatMoney } from '../../../data/queries/config';
@@ -14,13 +14,12 @@ import { SearchField } from '../../components/listings/SearchField';
 import { ScreenFrame } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSearchText } from '../../hooks/useSearchText';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { FilterSheet } from './FilterSheet';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useRecentSearches } from './useRecentSearches';
-
-const DEBOUNCE_MS = 300;
 
 function NothingFound({ hasFilters, onClear }: { hasFilters: boolean; onClear(): void }) {
   useAnnouncement('Nothing found');
@@ -36,8 +35,7 @@ function NothingFound({ hasFilters, onClear }: { hasFilters: boolean; onClear():
 
 export function ListingSearchScreen({ navigation, route }: ScreenProps<'Search'>) {
   const { categories, shouldOpenFilters = false } = route.params ?? {};
-  const [typedText, setTypedText] = useState('');
-  const [searchText, setSearchText] = useState('');
+  const { typedText, setTypedText, searchText, applyText } = useSearchText();
   const [filters, setFilters] = useState<SearchFilters>({ category: categories });
   const [isSheetOpen, setIsSheetOpen] = useState(shouldOpenFilters);
   const { recordSearch } = useRecentSearches();
@@ -51,14 +49,8 @@ export function ListingSearchScreen({ navigation, route }: ScreenProps<'Search'>
     [recordSearch, searchText],
   );
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(normalizeLine(typedText)), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typedText]);
-
   function submitText(text: string) {
-    setTypedText(text);
-    setSearchText(normalizeLine(text));
+    applyText(text);
     recordSearch(normalizeLine(text));
     Keyboard.dismiss();
   }

@@ -10,25 +10,11 @@ import {
 } from '../../../domain/listings';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/Field';
-import { PhotosField } from '../../components/photos/PhotosField';
+import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { PrepDateField } from '../../components/PrepDateField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormTextField } from '../../components/TextField';
 import type { FieldsProps } from './useListingForm';
-
-function ListingPhotosField({ form: { control } }: FieldsProps) {
-  const { field, fieldState } = useController({ control, name: 'photos' });
-  return (
-    <PhotosField
-      photos={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      maxCount={useConfig().limits.maxListingPhotoCount}
-      subject="your item"
-      hasCover
-    />
-  );
-}
 
 function CategoryField({ form }: FieldsProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'category' });
@@ -87,7 +73,13 @@ function ConditionField({ form: { control } }: FieldsProps) {
 export function ItemFields({ form }: FieldsProps) {
   return (
     <>
-      <ListingPhotosField form={form} />
+      <FormPhotosField
+        control={form.control}
+        name="photos"
+        maxCount={useConfig().limits.maxListingPhotoCount}
+        subject="your item"
+        hasCover
+      />
       <FormTextField
         control={form.control}
         name="title"

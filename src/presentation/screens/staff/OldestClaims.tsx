@@ -5,8 +5,8 @@ import { useClaimQueueQuery } from '../../../data/queries/claims';
 import { listPageItems } from '../../../data/queries/pagination';
 import { RowGroup } from '../../components/Card';
 import { ClaimRow } from '../../components/claims/ClaimRow';
-import { LoadFailure } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { RowsSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -26,10 +26,10 @@ export function OldestClaims({ openCount }: { openCount: number }) {
 
   function renderContent() {
     if (!query.data) {
-      return query.isError || query.isPaused ? (
-        <LoadFailure error={query.error} onRetry={refetch} />
-      ) : (
-        <RowsSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} />
+      return (
+        <QueryPlaceholder query={query}>
+          <RowsSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} />
+        </QueryPlaceholder>
       );
     }
     return (

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatMoney } from '../../../data/queries/config';
 import { useStaffListingSearchQuery, useTakedownMutation } from '../../../data/queries/staff';
-import { normalizeLine } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -14,14 +12,13 @@ import { SearchField } from '../../components/listings/SearchField';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import { useShowToast } from '../../components/Toast';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing, useTheme } from '../../theme';
 import { TakedownSheet } from './TakedownSheet';
 
 type Listing = Schemas['ListingCard'];
-
-const DEBOUNCE_MS = 300;
 
 interface ListingTakedownProps {
   listing: Listing;
@@ -54,15 +51,9 @@ function ListingTakedown({ listing, isOpen, onClose }: ListingTakedownProps) {
 export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListingSearch'>) {
   const formatMoney = useFormatMoney();
   const { isLargeText } = useTheme();
-  const [text, setText] = useState('');
+  const { typedText, setTypedText, searchText, applyText } = useSearchText();
   const takedownSheet = useSheetSubject<Listing>();
-  const [searchText, setSearchText] = useState('');
   const query = useStaffListingSearchQuery(searchText);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(normalizeLine(text)), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
 
   function renderTakedownButton(listing: Listing) {
     return (
@@ -80,7 +71,11 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
   return (
     <ScreenFrame header={<Header title="Find a listing" />} background="grouped">
       <View style={styles.field}>
-        <SearchField placeholder="Search listings on sale" value={text} onChangeText={setText} />
+        <SearchField
+          placeholder="Search listings on sale"
+          value={typedText}
+          onChangeText={setTypedText}
+        />
       </View>
       <PagedList
         key={searchText}
@@ -103,7 +98,9 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
             tone="neutral"
             title="Nothing found"
             message="Only listings that are on sale appear here."
-            action={text ? { label: 'Show all listings', onPress: () => setText('') } : undefined}
+            action={
+              typedText ? { label: 'Show all listings', onPress: () => applyText('') } : undefined
+            }
           />
         }
       />

@@ -1,11 +1,11 @@
 import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 
 import type { usePaymentMethodQuery } from '../../../data/queries/orders';
-import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { useShowToast } from '../../components/Toast';
+import { Button } from '../Button';
+import { RowGroup } from '../Card';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { useShowToast } from '../Toast';
 import { sizes, spacing, useTheme } from '../../theme';
 
 interface Props {

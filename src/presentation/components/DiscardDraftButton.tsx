@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useDraftValue } from '../../../store/drafts';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
+import { useDraftValue } from '../../store/drafts';
+import { ConfirmSheet } from './ConfirmSheet';
+import { IconButton } from './IconButton';
 
 const WORDING = {
   create: {
@@ -17,14 +17,21 @@ const WORDING = {
     title: 'Discard your changes?',
     message: 'The form goes back to the listing as it was last saved.',
   },
+  statement: {
+    icon: 'trash-2',
+    label: 'Discard draft',
+    title: 'Discard this draft?',
+    message: 'What you wrote and the photos you added will be removed. Nothing has been sent.',
+  },
 } as const;
 
 interface Props {
-  mode: 'create' | 'edit';
+  mode: keyof typeof WORDING;
   draftKey: string;
   onDiscard(): void;
 }
 
+/** A header button that confirms before it discards the draft under `draftKey`, if there is one. */
 export function DiscardDraftButton({ mode, draftKey, onDiscard }: Props) {
   const hasDraft = useDraftValue(draftKey) !== undefined;
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,7 +1,7 @@
 import { ApiError, getErrorCode, getErrorMessage } from '../../../data/api/ApiError';
 import { formatTimeLeft } from '../../../domain/dates';
 import type { Order } from '../../../domain/orders';
-import type { NoticeProps } from '../../components/Notice';
+import type { NoticeProps } from '../Notice';
 
 export interface PaymentNotice extends NoticeProps {
   canRetry: boolean;
