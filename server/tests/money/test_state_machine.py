@@ -172,8 +172,8 @@ class MarketplaceMachine(RuleBasedStateMachine):
                 lambda: self.post_event(order_id, "delivered"),
             ]
             for take_step in steps[:step_count]:
-                # The seller cannot see an order whose payment was refused.
-                if take_step() == 409:
+                # The seller cannot see an order whose payment is refused or unconfirmed.
+                if take_step() in (409, 504):
                     return
 
     @rule(index=indexes, fault=faults, should_crash=crashes)
