@@ -1,12 +1,20 @@
 """The settings and services of a production process. Nothing here falls back to a fake."""
 
 from collections.abc import Callable
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 from babel.numbers import get_currency_precision, is_currency
 from phonenumbers import SUPPORTED_REGIONS
-from pydantic import Field, ImportString, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings
+from pydantic import (
+    Field,
+    ImportString,
+    IPvAnyNetwork,
+    Json,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode
 from sqlalchemy.exc import ArgumentError
 
 from sorella.accounts.mail_code_sender import MailCodeSender
@@ -28,6 +36,8 @@ class ConfigurationError(Exception):
 
 
 class ProductionSettings(Settings):
+    # Decoded by Pydantic, because pydantic-settings reports bad JSON outside its ValidationError.
+    trusted_proxies: Annotated[Json[tuple[IPvAnyNetwork, ...]], NoDecode] = "[]"  # type: ignore[assignment]
     public_url: str = Field(pattern=r"^https?://\S+$")
     support_email: str = Field(pattern=r"^\S+@\S+$")
 

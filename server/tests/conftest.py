@@ -1,4 +1,5 @@
 import shutil
+from contextlib import ExitStack
 from datetime import timedelta
 
 import pytest
@@ -11,9 +12,12 @@ from dev.fakes.services import create_fake_services
 from dev.settings import create_dev_settings, get_database_url
 from sorella.app import create_app
 from sorella.core.database import Base, create_database_engine
+from sorella.core.logs import configure_logging
 from sorella.scheduler import run_all_jobs
 from tests.support.client import ApiClient
 from tests.support.factories import create_staff, create_user
+from tests.support.production_process import build_required_environment, run_production_process
+from tests.support.smtp_server import run_smtp_server
 
 PROVIDER_TIMEOUT_SECONDS = 1
 
@@ -51,6 +55,7 @@ def services(settings, state_directory):
 
 @pytest.fixture(scope="session")
 def app(settings, services):
+    configure_logging()
     app = create_app(settings, services)
     app.register_blueprint(dev_routes.blueprint)
     app.register_blueprint(provider_routes.blueprint)
@@ -104,6 +109,29 @@ def statements(runtime):
     event.listen(engine, "before_cursor_execute", record_statement)
     yield recorded_statements
     event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as controller:
+        yield controller
+
+
+@pytest.fixture
+def start_production(context, state_directory, smtp_server, tmp_path_factory):
+    """Return a function that runs Python with `arguments` and production's variables."""
+    environment = {
+        **build_required_environment(context.settings),
+        "SMTP_PORT": str(smtp_server.port),
+        "SMTP_SECURITY": "none",
+        "TEST_STATE_DIRECTORY": str(state_directory),
+    }
+    with ExitStack() as stack:
+        yield lambda arguments, **overrides: stack.enter_context(
+            run_production_process(
+                arguments, {**environment, **overrides}, tmp_path_factory.mktemp("process")
+            )
+        )
 
 
 @pytest.fixture

@@ -1,16 +1,14 @@
 import email
 import email.policy
 import smtplib
-import socket
 import ssl
 import threading
-from contextlib import contextmanager, nullcontext
+from contextlib import nullcontext
 from datetime import UTC, datetime, timedelta
 from ipaddress import ip_address
 from types import SimpleNamespace
 
 import pytest
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 from cryptography import x509
 from cryptography.hazmat.primitives.asymmetric import ec
@@ -20,37 +18,10 @@ from structlog.testing import capture_logs
 
 from sorella.accounts.mail_code_sender import MailCodeSender
 from sorella.mail.smtp import SmtpMailSender, SmtpSettings
+from tests.support.smtp_server import HOST, run_smtp_server
 
-HOST = "127.0.0.1"
 PHONE = "+12025550143"
 RECIPIENT = "lena@example.com"
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return "250 OK"
-
-
-@contextmanager
-def run_smtp_server(**options):
-    with socket.create_server((HOST, 0)) as probe:
-        port = probe.getsockname()[1]
-    controller = Controller(RecordingHandler(), HOST, port, ready_timeout=30, **options)
-    controller.start()
-    try:
-        yield controller
-    finally:
-        controller.stop()
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as controller:
-        yield controller
 
 
 @pytest.fixture
