@@ -29,6 +29,8 @@ from sorella.core.settings import Settings
 
 # The database ends a session that is idle for longer, which frees the locks of a vanished host.
 IDLE_SESSION_TIMEOUT_SECONDS = 300
+# At least gunicorn's threads. Connections are opened only as they are needed.
+POOL_SIZE = 30
 POOL_RECYCLE_SECONDS = 240
 
 # Column types of `Base.type_annotation_map`. The numbers are the width in characters and bits.
@@ -102,8 +104,11 @@ def create_database_engine(database_url: str, **connect_arguments: object) -> En
         parse_database_url(database_url),
         isolation_level="READ COMMITTED",
         connect_args={"charset": "utf8mb4", "connect_timeout": 5, **connect_arguments},
-        pool_size=10,
-        max_overflow=20,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after one use, and opening one costs 40 ms of CPU.
+        max_overflow=0,
+        # Closing a session or a connection has already rolled its transaction back.
+        pool_reset_on_return=None,
         pool_timeout=5,
         pool_recycle=POOL_RECYCLE_SECONDS,
         # Statement parameters hold members' data and must not reach the logs.
