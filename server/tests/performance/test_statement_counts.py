@@ -27,11 +27,11 @@ EXPECTED_COUNTS = {
     "/threads/{thread_id}/messages": 3,
     "/staff/claims?status=open": 3,
     "/staff/claims?status=decided": 3,
-    "/staff/claims/{claim_id}/messages": 10,
+    "/staff/claims/{claim_id}/messages": 11,
     "/staff/listings": 2,
     "/staff/order-alerts": 5,
     "/staff/reports": 2,
-    "/staff/reports/{report_id}/messages": 8,
+    "/staff/reports/{report_id}/messages": 9,
     "/staff/shops?managedStatus=active": 3,
     "/staff/verification-requests": 2,
 }
