@@ -11,6 +11,7 @@ from sorella.core import limits
 from sorella.core.rate_limits import consume_rate_limit
 from sorella.media.photos import UPLOAD_RATE_LIMIT
 from sorella.messaging.messages import MESSAGE_RATE_LIMIT
+from sorella.moderation.reports import REPORT_RATE_LIMIT
 from tests.support.capped_server import TIMEOUT_SECONDS, CappedServer
 from tests.support.factories import create_address, create_jpeg, create_listing, encode_image
 from tests.support.images import declare_jpeg_size, declare_png_size
@@ -211,3 +212,10 @@ def test_upload_over_the_rate_limit_is_refused(context, seller, upload_photo):
     exhaust_rate_limit(context, UPLOAD_RATE_LIMIT, seller)
 
     assert get_refusal(upload_photo(create_jpeg())) == (429, "rate_limited")
+
+
+def test_report_over_the_rate_limit_is_refused(context, buyer, seller, send_request):
+    body = {"listingId": create_listing(context, buyer).id, "reason": "scam"}
+    exhaust_rate_limit(context, REPORT_RATE_LIMIT, seller)
+
+    assert get_refusal(send_request("POST", "/reports", json=body)) == (429, "rate_limited")
