@@ -5,29 +5,42 @@ import { useStore } from 'zustand';
 
 import { createPersistOptions, getCacheStorageKey } from './data/queries/persistence';
 import { createQueryClient } from './data/queries/queryClient';
+import { useShowToast } from './presentation/components/Toast';
 import type { DeviceServices, KeyValueStorage } from './services/DeviceServices';
 import { useServices } from './services/ServicesContext';
 import { createDraftStore, DraftContext, useDraftStore } from './store/drafts';
 import { SessionContext, type SessionStore } from './store/session';
 
+function replaceWrite(
+  storage: KeyValueStorage,
+  setItem: KeyValueStorage['setItem'],
+): KeyValueStorage {
+  return {
+    getItem: key => storage.getItem(key),
+    removeItem: key => storage.removeItem(key),
+    setItem,
+  };
+}
+
 function createAccountScope(
   { keyValueStorage }: DeviceServices,
   sessionStore: SessionStore,
   userId: string | null,
+  onDraftWriteError: () => void,
 ) {
   const isCurrentAccount = () => (sessionStore.getState().session?.userId ?? null) === userId;
   // The persister throttles its writes, so one can fall due after sign-out has cleared the cache.
-  const cacheStorage: KeyValueStorage = {
-    getItem: key => keyValueStorage.getItem(key),
-    removeItem: key => keyValueStorage.removeItem(key),
-    setItem: async (key, value) =>
-      isCurrentAccount() ? keyValueStorage.setItem(key, value) : undefined,
-  };
+  const cacheStorage = replaceWrite(keyValueStorage, async (key, value) =>
+    isCurrentAccount() ? keyValueStorage.setItem(key, value) : undefined,
+  );
+  const draftStorage = replaceWrite(keyValueStorage, (key, value) =>
+    keyValueStorage.setItem(key, value).catch(onDraftWriteError),
+  );
   return {
     isCurrentAccount,
     queryClient: createQueryClient(),
     persistOptions: createPersistOptions(cacheStorage, userId),
-    draftStore: createDraftStore(keyValueStorage, userId),
+    draftStore: createDraftStore(draftStorage, userId),
   };
 }
 
@@ -44,7 +57,12 @@ export function AccountProvider({
 }: PropsWithChildren<{ userId: string | null }>) {
   const services = useServices();
   const sessionStore = useContext(SessionContext)!;
-  const [scope] = useState(() => createAccountScope(services, sessionStore, userId));
+  const showToast = useShowToast();
+  const [scope] = useState(() =>
+    createAccountScope(services, sessionStore, userId, () =>
+      showToast('We can’t save drafts. Free up some space on your phone.'),
+    ),
+  );
 
   useEffect(
     () => () => {

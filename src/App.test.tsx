@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createFakeDevice } from './testing/FakeDevice';
+import { MEMBER } from './testing/fixtures';
+import { pressControl, setAppState } from './testing/interactions';
+import { createCard } from './testing/listingFixtures';
+import { PAID_SALE } from './testing/orderFixtures';
 import { advanceTime, createRefusal, renderApp } from './testing/renderApp';
 
 it('forgets the token when the server answers 401', async () => {
@@ -31,4 +36,58 @@ it('deletes a token left by an earlier installation', async () => {
   await renderApp({ device, user: null });
 
   expect(await device.services.tokenStorage.getToken()).toBeNull();
+});
+
+it('refetches the open list on returning to the foreground', async () => {
+  const items = [createCard(1)];
+  await renderApp({
+    screen: 'Tabs',
+    params: { screen: 'Home', params: { section: 'new' } },
+    routes: { 'GET /listings': () => ({ items, nextCursor: null }) },
+  });
+  await setAppState('background');
+  items.unshift(createCard(2));
+  await advanceTime(60_000);
+  expect(screen.queryByText('Dress 2')).not.toBeOnTheScreen();
+
+  await setAppState('active');
+
+  expect(screen.getByText('Dress 2')).toBeOnTheScreen();
+});
+
+it('refetches a detail screen that is pulled to refresh', async () => {
+  const order = { ...PAID_SALE };
+  await renderApp({
+    screen: 'OrderDetail',
+    params: { orderId: 'order-1' },
+    routes: { 'GET /orders/order-1': order },
+  });
+  Object.assign(order, { state: 'picked_up', allowedActions: [] });
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  await advanceTime(100);
+
+  expect(screen.getByText('On its way to Amira')).toBeOnTheScreen();
+});
+
+it('returns to Home after a render error, without the cached response that caused it', async () => {
+  // React logs the error that the boundary catches.
+  jest.mocked(console.error).mockImplementation(() => {});
+  const device = createFakeDevice();
+  const card = createCard(1);
+  const routes = { 'GET /feed/for-you': { items: [card], nextCursor: null } };
+  const { unmount } = await renderApp({ device, routes });
+  await advanceTime(2000);
+  unmount();
+  const cacheKey = `cache:${MEMBER.id}`;
+  device.items.set(cacheKey, device.items.get(cacheKey).replaceAll('"USD"', '"invalid"'));
+  await renderApp({ device, routes });
+  await advanceTime(2000);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await pressControl('Back to Home');
+  await advanceTime(100);
+  await advanceTime(100);
+
+  expect(screen.getByText('Dress 1')).toBeOnTheScreen();
 });

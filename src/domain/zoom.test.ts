@@ -14,6 +14,7 @@ it.each([
   { offset: -500, scale: 2, expectedOffset: -200 },
   { offset: 120, scale: 2, expectedOffset: 120 },
   { offset: 120, scale: 1, expectedOffset: 0 },
+  { offset: 120, scale: 0.6, expectedOffset: 0 },
 ])('clamps offset $offset at scale $scale to $expectedOffset', values => {
-  expect(clampOffset(values.offset, values.scale, 400)).toBe(values.expectedOffset);
+  expect(clampOffset(values.offset, 400 * values.scale, 400)).toBe(values.expectedOffset);
 });

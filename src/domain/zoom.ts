@@ -3,10 +3,10 @@
 export const MAX_ZOOM_SCALE = 5;
 export const DOUBLE_TAP_ZOOM_SCALE = 2.5;
 
-/** Limits `offset` so that a photo at `scale` still covers a frame of `frameLength`. */
-export function clampOffset(offset: number, scale: number, frameLength: number): number {
+/** Limits `offset` so that a photo covers the frame, or stays centered while it is the smaller. */
+export function clampOffset(offset: number, photoLength: number, frameLength: number): number {
   'worklet';
-  const maxOffset = (frameLength * (scale - 1)) / 2;
+  const maxOffset = Math.max(photoLength - frameLength, 0) / 2;
   return Math.min(Math.max(offset, -maxOffset), maxOffset);
 }
 

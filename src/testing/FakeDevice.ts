@@ -30,7 +30,7 @@ export function createFakeDevice() {
     },
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'picked', uris: ['file:///picked.jpg'] })),
-      openSettings: jest.fn(),
+      openSettings: jest.fn(async () => {}),
     },
     photoStore: {
       importPhoto: jest.fn(async (_uri, retention) => ({

@@ -46,3 +46,14 @@ export const MEMBER = {
 };
 
 export const EMPTY_PAGE = { items: [], nextCursor: null };
+
+export const THREAD = {
+  id: 't1',
+  counterpartName: 'Second Bloom',
+  listing: { id: 'l1', title: 'Sundress', priceMinor: 5000, thumbnailUrl: null, state: 'active' },
+  canViewListing: true,
+  canBuy: true,
+  orderId: null,
+  sendRestriction: null,
+  blockId: null,
+};

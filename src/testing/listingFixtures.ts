@@ -27,3 +27,20 @@ export function createCardPageRoute(pageCount, pageSize) {
     };
   };
 }
+
+export const PUBLIC_LISTING = {
+  ...createCard(1),
+  shopId: 'shop-1',
+  shop: { id: 'shop-1', name: 'Second Bloom', saleCount: 31 },
+  title: 'Floral sundress',
+  proposedPriceMinor: null,
+  quantity: 3,
+  description: '',
+  photoUrls: ['http://api.test/media/photo-1'],
+  pickupAddressId: null,
+  prepDate: null,
+  createdAt: '2027-01-01T00:00:00Z',
+  updatedAt: '2027-01-01T00:00:00Z',
+  isOwner: false,
+  canEdit: false,
+};

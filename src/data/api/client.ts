@@ -2,6 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '../../types/schema';
 import { ApiError, UNEXPECTED_ERROR_MESSAGE } from './ApiError';
+import { createRequestQueue } from './requestQueue';
 
 export type ApiClient = Client<paths>;
 
@@ -63,7 +64,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     throw await readRefusal(response);
   }
 
-  return createClient<paths>({ baseUrl: options.apiUrl, fetch: sendRequest });
+  // Photos sent together share a slow connection, and would all exceed the timeout together.
+  const enqueueUpload = createRequestQueue();
+  return createClient<paths>({
+    baseUrl: options.apiUrl,
+    fetch: request =>
+      request.url.endsWith('/media')
+        ? enqueueUpload(() => sendRequest(request))
+        : sendRequest(request),
+  });
 }
 
 /** Unwraps the body of a call, as in `api.GET('/me').then(readData)`. */

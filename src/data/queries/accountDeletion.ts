@@ -5,7 +5,8 @@ import { useServices } from '../../services/ServicesContext';
 import { useDraftStore } from '../../store/drafts';
 import { useSession } from '../../store/session';
 import { useApi } from '../api/ApiContext';
-import { readData } from '../api/client';
+import { getErrorCode, isRetryableError } from '../api/ApiError';
+import { type ApiClient, readData } from '../api/client';
 import { useInvalidateResources } from './queryClient';
 
 export function useDeletionBlockersQuery() {
@@ -17,6 +18,23 @@ export function useDeletionBlockersQuery() {
   });
 }
 
+async function deleteAccount(api: ApiClient): Promise<void> {
+  try {
+    await api.DELETE('/me');
+  } catch (error) {
+    // A deletion whose response was lost has revoked the token.
+    const isDeleted =
+      isRetryableError(error) &&
+      (await api.GET('/me').then(
+        () => false,
+        checkError => getErrorCode(checkError) === 'unauthorized',
+      ));
+    if (!isDeleted) {
+      throw error;
+    }
+  }
+}
+
 /** Deletes the account on the server, then its drafts, their photos and its session on the phone. */
 export function useDeleteAccountMutation() {
   const api = useApi();
@@ -25,7 +43,7 @@ export function useDeleteAccountMutation() {
   const endSession = useSession(state => state.endSession);
   const invalidateResources = useInvalidateResources();
   return useMutation({
-    mutationFn: () => api.DELETE('/me'),
+    mutationFn: () => deleteAccount(api),
     onSuccess: () => {
       const files = Object.values(draftStore.getState().drafts)
         .flatMap(draft => draft?.photos ?? [])

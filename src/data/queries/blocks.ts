@@ -7,7 +7,7 @@ import { CURSOR_PAGINATION } from './pagination';
 import { PERSISTED } from './persistence';
 import { type Resource, useInvalidateResources } from './queryClient';
 
-const AFFECTED_RESOURCES: Resource[] = ['blocks', 'threads', 'listings', 'shops'];
+const AFFECTED_RESOURCES: Resource[] = ['blocks', 'threads', 'listings', 'shops', 'badges'];
 
 export function useBlocksQuery() {
   const api = useApi();

@@ -6,6 +6,7 @@ import type { operations } from '../../types/schema';
 import { useApi } from '../api/ApiContext';
 import { readData } from '../api/client';
 import { findCachedCard, useCardList } from './cardLists';
+import { useMe } from './me';
 import { PERSISTED } from './persistence';
 
 export type Listing = Schemas['ListingResponse'];
@@ -20,13 +21,15 @@ export function getListingQueryKey(listingId: string) {
 
 export function useListingQuery(listingId: string) {
   const api = useApi();
+  const isStaff = useMe().role === 'staff';
   return useQuery({
     queryKey: getListingQueryKey(listingId),
     queryFn: () =>
       api
         .GET('/listings/{listing_id}', { params: { path: { listing_id: listingId } } })
         .then(readData),
-    ...PERSISTED,
+    // Staff also open removed listings and managed shops' drafts, which must not stay on their phones.
+    ...(!isStaff && PERSISTED),
   });
 }
 
@@ -62,12 +65,13 @@ export function useForYouListings() {
   });
 }
 
-export function usePublicShopQuery(shopId: string) {
+export function usePublicShopQuery(shopId: string, { isEnabled = true } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: ['shops', 'public', shopId],
     queryFn: () =>
       api.GET('/shops/{shop_id}', { params: { path: { shop_id: shopId } } }).then(readData),
+    enabled: isEnabled,
     ...PERSISTED,
   });
 }

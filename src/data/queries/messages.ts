@@ -12,7 +12,6 @@ import { useApi } from '../api/ApiContext';
 import { readData } from '../api/client';
 import { CURSOR_PAGINATION, listPageItems } from './pagination';
 import { PERSISTED } from './persistence';
-import { useInvalidateResources } from './queryClient';
 import { getThreadKey, INBOX_KEY } from './threads';
 
 const POLL_INTERVAL_MS = 2000;
@@ -73,7 +72,7 @@ export function useMessages(threadId: string, { isPolling }: { isPolling: boolea
 export function useSendMessageMutation(threadId: string, onSent: (sent: PendingMessage) => void) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const invalidateResources = useInvalidateResources();
+
   return useMutation({
     mutationKey: getSendKey(threadId),
     scope: { id: threadId },
@@ -88,10 +87,9 @@ export function useSendMessageMutation(threadId: string, onSent: (sent: PendingM
       await queryClient.refetchQueries({ queryKey: getPolledMessagesKey(threadId) });
       onSent(sent);
     },
-    // A refusal can mean a new block or a revoked verification.
+    // A refusal can mean a new block.
     onError: () => {
       queryClient.invalidateQueries({ queryKey: getThreadKey(threadId) });
-      invalidateResources('me');
     },
   });
 }

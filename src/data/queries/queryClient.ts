@@ -1,7 +1,7 @@
-import { QueryClient, useQueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { ApiError } from '../api/ApiError';
+import { ApiError, getErrorCode } from '../api/ApiError';
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -26,13 +26,23 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  // A 403 for a member cached as approved means that her verification has been revoked.
+  function refetchMeIfForbidden(error: Error) {
+    if (getErrorCode(error) === 'verification_required') {
+      queryClient.invalidateQueries({ queryKey: ['me'], exact: true });
+    }
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: refetchMeIfForbidden }),
+    mutationCache: new MutationCache({ onError: refetchMeIfForbidden }),
     defaultOptions: {
       queries: { staleTime: 10_000, retry: shouldRetryQuery },
       // A mutation fails while offline; it is never queued to be sent later.
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }
 
 /** Returns a function that marks every query of the given resources stale and refetches active ones. */

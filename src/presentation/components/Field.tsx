@@ -1,6 +1,7 @@
 import { createContext, type PropsWithChildren, useContext, useEffect, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIosAnnouncement } from '../hooks/useAnnouncement';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -27,6 +28,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>) {
   const viewRef = useRef<View>(null);
   const invalidFields = useContext(InvalidFieldsContext);
+  useIosAnnouncement(error);
 
   useEffect(() => {
     const view = viewRef.current;

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { listPageItems, type PagedQuery } from '../../data/queries/pagination';
@@ -34,7 +35,9 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => listPageItems(data), [data]);
   const canFetchNextPage = hasNextPage && !isFetching && !isError;
   const isLastPageEmpty = data?.pages.at(-1)?.items.length === 0;
+  const listRef = useRef<FlashListRef<Item>>(null);
   useRefetchOnFocus(query);
+  useScrollToTop(listRef);
 
   // A page can be empty and still have a cursor, when the server stopped at its scan limit.
   useEffect(() => {
@@ -71,6 +74,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       ItemSeparatorComponent={RowGap}

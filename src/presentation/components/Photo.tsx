@@ -1,5 +1,12 @@
 import { memo, useState } from 'react';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  Image,
+  type ImageLoadEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { isSignedUrl, usePrivatePhotoQuery } from '../../data/queries/privatePhotos';
@@ -12,18 +19,27 @@ interface Props {
   label?: string;
   /** `contain` shows the whole photo. */
   fit?: 'cover' | 'contain';
+  /** Called with the loaded photo's width divided by its height. */
+  onLoad?(aspectRatio: number): void;
   /** Must give the photo a size. */
   style?: StyleProp<ViewStyle>;
 }
 
-interface ImageProps extends Pick<Props, 'fit'> {
+interface ImageProps extends Pick<Props, 'fit' | 'onLoad'> {
   uri: string;
 }
 
-function FadingImage({ uri, fit }: ImageProps) {
+function FadingImage({ uri, fit, onLoad }: ImageProps) {
   const [hasFailed, setHasFailed] = useState(false);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  function handleLoad({ nativeEvent: { source } }: ImageLoadEvent) {
+    opacity.set(withTiming(1, { duration: 180 }));
+    if (source) {
+      onLoad?.(source.width / source.height);
+    }
+  }
+
   if (hasFailed) {
     return <Icon name="image-off" color="textMuted" />;
   }
@@ -33,31 +49,31 @@ function FadingImage({ uri, fit }: ImageProps) {
         source={{ uri }}
         resizeMode={fit}
         style={StyleSheet.absoluteFill}
-        onLoad={() => opacity.set(withTiming(1, { duration: 180 }))}
+        onLoad={handleLoad}
         onError={() => setHasFailed(true)}
       />
     </Animated.View>
   );
 }
 
-function PrivateImage({ uri, fit }: ImageProps) {
+function PrivateImage({ uri, ...props }: ImageProps) {
   const { data: dataUri, isError } = usePrivatePhotoQuery(uri);
   if (dataUri) {
-    return <FadingImage uri={dataUri} fit={fit} />;
+    return <FadingImage uri={dataUri} {...props} />;
   }
   return isError ? <Icon name="image-off" color="textMuted" /> : null;
 }
 
-function PhotoContent({ uri, fit }: ImageProps) {
-  return isSignedUrl(uri) ? (
-    <PrivateImage uri={uri} fit={fit} />
+function PhotoContent(props: ImageProps) {
+  return isSignedUrl(props.uri) ? (
+    <PrivateImage {...props} />
   ) : (
-    <FadingImage key={uri} uri={uri} fit={fit} />
+    <FadingImage key={props.uri} {...props} />
   );
 }
 
 /** A photo that fades in over a placeholder. */
-export const Photo = memo(function PhotoView({ uri, label, fit = 'cover', style }: Props) {
+export const Photo = memo(function PhotoView({ uri, label, fit = 'cover', onLoad, style }: Props) {
   const styles = useStyles();
   return (
     <View
@@ -66,7 +82,11 @@ export const Photo = memo(function PhotoView({ uri, label, fit = 'cover', style 
       aria-label={label}
       style={[styles.frame, style]}
     >
-      {uri ? <PhotoContent uri={uri} fit={fit} /> : <Icon name="image" color="textMuted" />}
+      {uri ? (
+        <PhotoContent uri={uri} fit={fit} onLoad={onLoad} />
+      ) : (
+        <Icon name="image" color="textMuted" />
+      )}
     </View>
   );
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { convertDigitsToAscii } from '../../domain/text';
 import { createStylesHook, radii, sizes, spacing } from '../theme';
@@ -44,26 +45,29 @@ function QuantityInput({ value, min, max, onChange }: Required<Omit<Props, 'isEd
 }
 
 export function QuantityStepper({ value, min = 1, max, onChange, isEditable }: Props) {
+  function stepTo(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`Quantity ${nextValue}`);
+  }
+
   return (
     <Row justify="space-between" style={useStyles().stepper}>
       <IconButton
         icon="minus"
         label="Decrease quantity"
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepTo(value - 1)}
       />
       {isEditable ? (
         <QuantityInput value={value} min={min} max={max} onChange={onChange} />
       ) : (
-        <Text variant="bodyStrong" aria-live="polite">
-          {value}
-        </Text>
+        <Text variant="bodyStrong">{value}</Text>
       )}
       <IconButton
         icon="plus"
         label="Increase quantity"
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepTo(value + 1)}
       />
     </Row>
   );

@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import {
@@ -14,13 +15,16 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook, radii, spacing } from '../theme';
+import { useRegisterSheet } from './SheetHost';
 import { Text } from './Text';
 
 const CLOSE_DURATION_MS = 200;
+const FIELD_LABEL_CLEARANCE = 56;
 
 export const IsInSheetContext = createContext(false);
 
@@ -46,6 +50,18 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  useRegisterSheet(isOpen);
+  useAnnouncement(isOpen ? title : undefined);
+
+  // A tall sheet shrinks above the keyboard, which can leave the focused field out of view.
+  // Scrolling the field to the top also brings in as much as possible of the buttons below it.
+  function revealFocusedField() {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current!, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(top - FIELD_LABEL_CLEARANCE, 0), animated: false }),
+    );
+  }
 
   useEffect(() => {
     if (!isOpen) {
@@ -102,8 +118,16 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
         handleComponent={SheetHandle}
         onClose={isOpen ? onClose : undefined}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          >
             {!isTitleHidden && (
               <Text variant="title" role="heading">
                 {title}

@@ -5,5 +5,5 @@ import { useServices } from '../../services/ServicesContext';
 export function useDeletePhotoFiles(): (photos: FormPhoto[]) => Promise<unknown> {
   const { photoStore } = useServices();
   return photos =>
-    Promise.all(photos.filter(isPhotoFile).map(file => photoStore.deletePhoto(file)));
+    Promise.allSettled(photos.filter(isPhotoFile).map(file => photoStore.deletePhoto(file)));
 }

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,10 +7,13 @@ import {
 import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
+import { useIsOnline } from '../../data/api/connection';
 import { useConfigQuery } from '../../data/queries/config';
 import { useMeQuery } from '../../data/queries/me';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../store/session';
+import { SheetHost } from '../components/SheetHost';
+import { useIosAnnouncement } from '../hooks/useAnnouncement';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { useTheme } from '../theme';
 import { SignedInStack, SignedOutStack } from './RootStack';
@@ -35,6 +37,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const configQuery = useConfigQuery();
   const meQuery = useMeQuery({ isEnabled: isSignedIn });
   const me = meQuery.data;
+  // Every screen in the stack has an offline banner, and it is announced once.
+  useIosAnnouncement(useIsOnline() ? undefined : 'Offline');
 
   useEffect(() => {
     hideSplash();
@@ -55,7 +59,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle={navigationTheme.dark ? 'light-content' : 'dark-content'} />
-      <PortalProvider>{me ? <SignedInStack user={me} /> : <SignedOutStack />}</PortalProvider>
+      <SheetHost>{me ? <SignedInStack user={me} /> : <SignedOutStack />}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -45,6 +45,9 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // Not a native modal, which would cover the sheets and toasts drawn at the root.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+// From iOS 26 a swipe anywhere goes back, which competes with swiping and panning photos.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function SignedOutStack() {
   const hasExpired = useSession(state => state.hasExpired);
   return (
@@ -65,7 +68,11 @@ export function SignedInStack({ user }: { user: User }) {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Verification" component={VerificationScreen} />
       <Stack.Screen name="Search" component={ListingSearchScreen} />
-      <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen
+        name="ListingDetail"
+        component={ListingDetailScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="Shop" component={ShopScreen} />
       <Stack.Screen name="Saved" component={SavedScreen} />
       <Stack.Screen name="ListingForm" component={ListingFormScreen} options={SLIDE_UP} />
@@ -86,7 +93,7 @@ export function SignedInStack({ user }: { user: User }) {
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
-        options={{ animation: 'fade' }}
+        options={{ ...EDGE_SWIPE_ONLY, animation: 'fade' }}
       />
       {user.role === 'staff' && (
         <Stack.Group>

@@ -3,6 +3,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { StatusHero } from '../StatusHero';
+import { useShowToast } from '../Toast';
 
 interface Props {
   isOpen: boolean;
@@ -20,6 +21,7 @@ export function PermissionSheet({
   onChooseGallery,
 }: Props) {
   const { photoPicker } = useServices();
+  const showToast = useShowToast();
   const isCamera = deniedSource === 'camera';
   const title = isCamera ? 'Camera access is off' : 'Photo access is off';
   const message = isCamera
@@ -39,7 +41,7 @@ export function PermissionSheet({
         variant={isCamera ? 'secondary' : 'primary'}
         onPress={() => {
           onClose();
-          photoPicker.openSettings();
+          photoPicker.openSettings().catch(() => showToast('We couldn’t open Settings.'));
         }}
       />
     </Sheet>

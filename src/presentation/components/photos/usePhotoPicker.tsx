@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { useConfig } from '../../../data/queries/config';
 import { formatCount } from '../../../domain/text';
 import type { PhotoFile, PhotoRetention, PhotoSource } from '../../../services/DeviceServices';
 import { useServices } from '../../../services/ServicesContext';
+import { useDeletePhotoFiles } from '../../hooks/useDeletePhotoFiles';
 import { ActionSheet } from '../ActionSheet';
 import { useShowToast } from '../Toast';
 import { PermissionSheet } from './PermissionSheet';
@@ -39,6 +40,16 @@ export function usePhotoPicker({
   const [openSheet, setOpenSheet] = useState<'source' | 'permission' | null>(null);
   const [lastSource, setLastSource] = useState<PhotoSource>('camera');
   const [isImporting, setIsImporting] = useState(false);
+  const deletePhotoFiles = useDeletePhotoFiles();
+
+  // Picking and compressing take seconds, in which the form can change or close.
+  const receiveFilesRef = useRef(onPicked);
+  useEffect(() => {
+    receiveFilesRef.current = onPicked;
+    return () => {
+      receiveFilesRef.current = deletePhotoFiles;
+    };
+  });
 
   async function importPhotos(uris: string[]) {
     setIsImporting(true);
@@ -54,7 +65,7 @@ export function usePhotoPicker({
     }
     setIsImporting(false);
     if (files.length > 0) {
-      onPicked(files);
+      receiveFilesRef.current(files);
     }
     if (failureCount > 0) {
       showToast(`We couldn’t read ${formatCount(failureCount, 'photo')}. Try another.`);

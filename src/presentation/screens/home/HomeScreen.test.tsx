@@ -2,6 +2,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { pressControl } from '../../../testing/interactions';
 import { createCard, createCardPageRoute } from '../../../testing/listingFixtures';
 import { advanceTime, renderApp } from '../../../testing/renderApp';
 import { PagedList } from '../../components/PagedList';
@@ -81,4 +82,14 @@ it('mounts a bounded number of 1,000 cards', async () => {
   await advanceTime(100);
 
   expect(screen.getAllByText(/^Dress \d+$/).length).toBeLessThan(50);
+});
+
+it('keeps its section after a visit to another tab', async () => {
+  await renderApp();
+  await pressControl('New', 'tab');
+
+  await pressControl('Messages', 'tab');
+  await pressControl('Home', 'tab');
+
+  expect(screen.getByRole('tab', { name: 'New' })).toBeSelected();
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useForYouListings, useListings } from '../../../data/queries/listings';
@@ -43,20 +44,19 @@ function NewSection() {
   return <ListingGrid list={useListings('home')} emptyState={<NoListingsYet />} />;
 }
 
-export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
-  const section = route.params?.section ?? 'forYou';
-  const showSection = (nextSection: typeof section) =>
-    navigation.setParams({ section: nextSection });
+export function HomeScreen({ route }: TabScreenProps<'Home'>) {
+  // Pressing a tab clears its params, so they give only the first section.
+  const [section, setSection] = useState(route.params?.section ?? 'forYou');
   return (
     <ScreenFrame
       header={
         <Column gap="md" style={styles.header}>
           <HomeHeader />
-          <SegmentedControl options={SECTION_LABELS} value={section} onChange={showSection} />
+          <SegmentedControl options={SECTION_LABELS} value={section} onChange={setSection} />
         </Column>
       }
     >
-      {section === 'forYou' && <ForYouSection onShowNew={() => showSection('new')} />}
+      {section === 'forYou' && <ForYouSection onShowNew={() => setSection('new')} />}
       {section === 'new' && <NewSection />}
       {section === 'categories' && <CategoriesSection />}
     </ScreenFrame>

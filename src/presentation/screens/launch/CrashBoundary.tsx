@@ -1,7 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { getCacheStorageKey } from '../../../data/queries/persistence';
 import { useServices } from '../../../services/ServicesContext';
+import { useSession } from '../../../store/session';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/Screen';
 
@@ -24,5 +27,19 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
 /** Catches a render error and offers to mount the navigator again. */
 export function CrashBoundary({ children }: PropsWithChildren) {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+  const { keyValueStorage } = useServices();
+  const userId = useSession(state => state.session?.userId ?? null);
+
+  // A cached response that caused the error would cause it again. Offline, it cannot be replaced.
+  function discardCache() {
+    if (onlineManager.isOnline()) {
+      keyValueStorage.removeItem(getCacheStorageKey(userId));
+    }
+  }
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCache}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useConfig, useFormatMoney } from '../../../data/queries/config';
 import type { Listing } from '../../../data/queries/listings';
+import { usePublicShopQuery } from '../../../data/queries/listings';
 import { formatDate, formatDay } from '../../../domain/dates';
 import { CATEGORY_LABELS } from '../../../domain/listings';
 import { formatCount } from '../../../domain/text';
@@ -53,11 +54,14 @@ function getStateNotice({ state, canEdit, takedownReason }: Listing): NoticeProp
 
 function ShopLink({ listing: { shop, state } }: { listing: Listing }) {
   const navigation = useNavigation();
+  const listingCount = usePublicShopQuery(shop.id, { isEnabled: state !== 'removed' }).data
+    ?.listingCount;
   // Revoking a member's verification pauses her listings, so these states imply that she has it.
   const isVerified = state === 'active' || state === 'sold_out';
   return (
     <Touchable
       aria-label={`Visit ${shop.name}`}
+      accessibilityHint={isVerified ? 'Verified member' : undefined}
       onPress={() => navigation.navigate('Shop', { shopId: shop.id })}
     >
       <Card style={styles.shopCard}>
@@ -70,8 +74,8 @@ function ShopLink({ listing: { shop, state } }: { listing: Listing }) {
             {isVerified && <Icon name="badge-check" size={16} color="primary" />}
           </Row>
           <Text variant="small" color="textMuted">
+            {listingCount ? `${formatCount(listingCount, 'listing')} · ` : null}
             {shop.saleCount > 0 ? formatCount(shop.saleCount, 'sale') : 'New shop'}
-            {isVerified && ' · Verified member'}
           </Text>
         </Column>
         <Icon name="chevron-right" size={18} color="textMuted" />

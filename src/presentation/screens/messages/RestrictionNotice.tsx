@@ -7,7 +7,7 @@ import { OfflineHint } from '../../components/Offline';
 import { UnblockButton } from '../../components/safety/UnblockButton';
 import { Column } from '../../components/Stack';
 
-/** Takes the composer's place, and says why the member cannot send. */
+/** Replaces the composer, and says why the member cannot send. */
 export function RestrictionNotice({ thread }: { thread: Thread }) {
   const navigation = useNavigation();
   const { blockId, sendRestriction, counterpartName } = thread;

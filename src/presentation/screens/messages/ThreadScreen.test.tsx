@@ -1,19 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../testing/FakeDevice';
+import { THREAD } from '../../../testing/fixtures';
+import { setAppState } from '../../../testing/interactions';
 import { advanceTime, createRefusal, renderApp } from '../../../testing/renderApp';
 
-const THREAD = {
-  id: 't1',
-  counterpartName: 'Second Bloom',
-  listing: { id: 'l1', title: 'Sundress', priceMinor: 5000, thumbnailUrl: null, state: 'active' },
-  canViewListing: true,
-  canBuy: true,
-  orderId: null,
-  sendRestriction: null,
-  blockId: null,
-};
 const POLL_ROUTE = 'GET /threads/t1/messages/new';
 const SEND_ROUTE = 'POST /threads/t1/messages';
 
@@ -56,12 +47,6 @@ async function pressButton(name) {
 async function sendMessage(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await pressButton('Send');
-}
-
-async function setAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
-  await advanceTime(100);
 }
 
 afterEach(() => setAppState('active'));

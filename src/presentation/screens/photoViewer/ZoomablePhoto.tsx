@@ -1,4 +1,4 @@
-import { type Ref, useImperativeHandle } from 'react';
+import { type Ref, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -38,13 +38,19 @@ export function ZoomablePhoto({ uri, label, width, height, isZoomed, onZoomChang
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  const [aspectRatio, setAspectRatio] = useState(width / height);
+  const photoWidth = Math.min(width, height * aspectRatio);
+  const photoHeight = photoWidth / aspectRatio;
 
   function calculateOffsets(nextScale: number, focusX: number, focusY: number) {
     'worklet';
     const scaleRatio = nextScale / scale.get();
     const x = calculateFocusedOffset(offsetX.get(), focusX - width / 2, scaleRatio);
     const y = calculateFocusedOffset(offsetY.get(), focusY - height / 2, scaleRatio);
-    return { x: clampOffset(x, nextScale, width), y: clampOffset(y, nextScale, height) };
+    return {
+      x: clampOffset(x, photoWidth * nextScale, width),
+      y: clampOffset(y, photoHeight * nextScale, height),
+    };
   }
 
   function toggleZoomAt(focusX: number, focusY: number) {
@@ -72,8 +78,8 @@ export function ZoomablePhoto({ uri, label, width, height, isZoomed, onZoomChang
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(event => {
-      offsetX.set(clampOffset(offsetX.get() + event.changeX, scale.get(), width));
-      offsetY.set(clampOffset(offsetY.get() + event.changeY, scale.get(), height));
+      offsetX.set(clampOffset(offsetX.get() + event.changeX, photoWidth * scale.get(), width));
+      offsetY.set(clampOffset(offsetY.get() + event.changeY, photoHeight * scale.get(), height));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -92,7 +98,13 @@ export function ZoomablePhoto({ uri, label, width, height, isZoomed, onZoomChang
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={[styles.frame, { width, height }]}>
         <Animated.View style={[styles.content, zoomStyle]}>
-          <Photo uri={uri} label={label} fit="contain" style={styles.content} />
+          <Photo
+            uri={uri}
+            label={label}
+            fit="contain"
+            onLoad={setAspectRatio}
+            style={styles.content}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -28,11 +28,11 @@ async function openSignOutSheet() {
   return device;
 }
 
-async function deleteAccount(response) {
+async function deleteAccount(response, routes = {}) {
   const { device } = await renderApp({
     device: createDeviceWithDraft(),
     screen: 'DeleteAccount',
-    routes: { 'GET /me/deletion-blockers': EMPTY_PAGE, 'DELETE /me': response },
+    routes: { 'GET /me/deletion-blockers': EMPTY_PAGE, 'DELETE /me': response, ...routes },
   });
   await pressButton('Delete my account');
   await pressButton('Delete for good');
@@ -71,4 +71,18 @@ it('a refused deletion shows its cause and keeps the drafts', async () => {
 
   expect(screen.getByText('An order is open.')).toBeOnTheScreen();
   expect(device.items.get(DRAFTS_KEY)).toContain('Linen shirt');
+});
+
+it('account deletion removes the drafts when its response is lost', async () => {
+  let isDeleted = false;
+  function deleteWithoutResponse() {
+    isDeleted = true;
+    throw new TypeError('Network request failed');
+  }
+
+  const device = await deleteAccount(deleteWithoutResponse, {
+    'GET /me': () => (isDeleted ? createRefusal(401, 'unauthorized', 'Sign in.') : MEMBER),
+  });
+
+  expect(device.items.get(DRAFTS_KEY)).not.toContain('Linen shirt');
 });

@@ -1,26 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../testing/FakeDevice';
+import { MEMBER } from '../../../testing/fixtures';
+import { addGalleryPhoto, pressControl, typeText } from '../../../testing/interactions';
+import { PUBLIC_LISTING } from '../../../testing/listingFixtures';
 import { advanceTime, createRefusal, renderApp } from '../../../testing/renderApp';
 
 const PHOTO_URL = 'http://api.test/media/photo-1';
 const LISTING = {
-  id: 'listing-1',
-  shopId: 'shop-1',
-  shop: { id: 'shop-1', name: 'Second Bloom', saleCount: 0 },
-  title: 'Floral sundress',
-  category: 'clothes',
-  condition: 'preloved',
-  priceMinor: 5000,
-  proposedPriceMinor: null,
-  quantity: 3,
-  size: null,
-  description: '',
+  ...PUBLIC_LISTING,
   photoUrls: [PHOTO_URL],
   pickupAddressId: 'address-1',
-  prepDate: null,
-  state: 'active',
-  updatedAt: '2027-01-01T00:00:00Z',
   isOwner: true,
   canEdit: true,
 };
@@ -42,19 +32,8 @@ function openEditForm(options = {}) {
   return openForm({ params: { listingId: LISTING.id }, ...options });
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(300);
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(10);
-}
-
 async function fillForm() {
-  await pressControl('Add photos');
-  await pressControl(/Choose from gallery/);
+  await addGalleryPhoto();
   await typeText('Title', 'Floral sundress');
   await pressControl('Clothes', 'radio');
   await pressControl('Pre-loved', 'radio');
@@ -119,6 +98,21 @@ describe('a new listing', () => {
       'POST /listings',
     ).map(request => request.headers.get('Idempotency-Key'));
     expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  it('routes Sell to Verification after a 403', async () => {
+    const user = { ...MEMBER };
+    const refusal = createRefusal(403, 'verification_required', 'Finish verification to continue.');
+    await openForm({ user, routes: { 'POST /listings': refusal } });
+    await fillForm();
+    user.verification = 'rejected';
+
+    await pressControl('Publish');
+    expect(screen.getByText('Finish verification to continue.')).toBeOnTheScreen();
+    await pressControl('Close');
+    await pressControl('Sell', 'tab');
+
+    expect(screen.getByText('We couldn’t verify you')).toBeOnTheScreen();
   });
 
   it('publishes with one request', async () => {

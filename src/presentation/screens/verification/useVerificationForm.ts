@@ -41,8 +41,9 @@ export function useVerificationForm() {
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values: { displayName, birthDate, phone, declaredWoman } }) =>
-          saveDraft({ displayName, birthDate, phone, declaredWoman }),
+        // `name` is absent when a submit ends, which must not restore the cleared draft.
+        callback: ({ name, values: { displayName, birthDate, phone, declaredWoman } }) =>
+          name && saveDraft({ displayName, birthDate, phone, declaredWoman }),
       }),
     [form, saveDraft],
   );
