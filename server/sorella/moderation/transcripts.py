@@ -16,12 +16,13 @@ from sorella.moderation.schemas import TranscriptMessage, TranscriptPage
 from sorella.orders.access import check_conflict_of_interest
 
 
-def serialize_transcript_message(thread: Thread, message: Message) -> TranscriptMessage:
-    is_from_buyer = message.sender_id == thread.buyer_id
+def serialize_transcript_message(
+    thread: Thread, message: Message, sender_names: dict[str, str]
+) -> TranscriptMessage:
     return TranscriptMessage(
         id=message.id,
-        side="buyer" if is_from_buyer else "seller",
-        sender_name=thread.buyer.public_name if is_from_buyer else get_seller_name(thread),
+        side="buyer" if message.sender_id == thread.buyer_id else "seller",
+        sender_name=sender_names[message.sender_id],
         body=message.body,
         sent_at=message.sent_at,
     )
@@ -34,8 +35,9 @@ def read_transcript(
     page = list_messages(context, thread, query)
     record_audit_entry(context, staff.id, "thread.read", thread.id)
     context.session.commit()
+    names = {thread.buyer_id: thread.buyer.public_name, thread.seller_id: get_seller_name(thread)}
     return TranscriptPage(
-        items=[serialize_transcript_message(thread, message) for message in page.rows],
+        items=[serialize_transcript_message(thread, message, names) for message in page.rows],
         next_cursor=page.next_cursor,
         message_count=thread.last_sequence,
     )
