@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StatusBar } from 'react-native';
 
 import { createFakeDevice } from './testing/FakeDevice';
 import { MEMBER } from './testing/fixtures';
@@ -90,4 +90,11 @@ it('returns to Home after a render error, without the cached response that cause
   await advanceTime(100);
 
   expect(screen.getByText('Dress 1')).toBeOnTheScreen();
+});
+
+it('keeps the status bar legible when the app cannot load', async () => {
+  await renderApp({ routes: { 'GET /config': createRefusal(429, 'rate_limited', 'Wait.') } });
+
+  expect(screen.getByText('We couldn’t load this')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
 });

@@ -1,7 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -13,7 +13,7 @@ import { type ConnectionMonitor, createConnectionMonitor } from './data/api/conn
 import { ToastProvider } from './presentation/components/Toast';
 import { RootNavigator } from './presentation/navigation/RootNavigator';
 import { CrashBoundary } from './presentation/screens/launch/CrashBoundary';
-import { ThemeProvider } from './presentation/theme';
+import { ThemeProvider, useTheme } from './presentation/theme';
 import type { DeviceServices } from './services/DeviceServices';
 import { ServicesContext } from './services/ServicesContext';
 import { createSessionStore, SessionContext } from './store/session';
@@ -36,6 +36,11 @@ function createRuntime(services: DeviceServices, apiUrl: string) {
   });
   const connectionMonitor: ConnectionMonitor = createConnectionMonitor(services.connectivity, api);
   return { sessionStore, api, connectionMonitor };
+}
+
+/** The default style. A screen with a dark top mounts its own `StatusBar` over it. */
+function ThemedStatusBar() {
+  return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
 }
 
 /** The whole app. The entry point supplies the safe-area context around it. */
@@ -67,6 +72,7 @@ export function App({ services, apiUrl, fontScale, initialNavigationState }: App
           <SessionContext value={sessionStore}>
             <ApiContext value={api}>
               <ThemeProvider fontScale={fontScale}>
+                <ThemedStatusBar />
                 <ToastProvider>
                   <CrashBoundary>
                     {isRestored && (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { pressControl } from '../../testing/interactions';

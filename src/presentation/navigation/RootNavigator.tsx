@@ -5,7 +5,6 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { StatusBar } from 'react-native';
 
 import { useIsOnline } from '../../data/api/connection';
 import { useConfigQuery } from '../../data/queries/config';
@@ -58,7 +57,6 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       initialState={needsVerification ? VERIFICATION_STATE : initialState}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar barStyle={navigationTheme.dark ? 'light-content' : 'dark-content'} />
       <SheetHost>{me ? <SignedInStack user={me} /> : <SignedOutStack />}</SheetHost>
     </NavigationContainer>
   );

@@ -2,17 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { REQUEST_TIMEOUT_MS } from '../../../data/api/client';
 import { MEMBER } from '../../../testing/fixtures';
+import { pressControl } from '../../../testing/interactions';
 import { advanceTime, createRefusal, renderApp } from '../../../testing/renderApp';
 
 const PHONE = '+12025550143';
 
 function rejectOnAbort({ signal }) {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 function renderCodeEntry(routes) {
@@ -35,11 +31,11 @@ it('offers Retry when a request exceeds the 15 s timeout', async () => {
     routes: { 'POST /auth/request-code': requestCode },
   });
   fireEvent.changeText(screen.getByLabelText('Phone number'), '202 555 0143');
-  await pressButton('Send code');
+  await pressControl('Send code');
 
   await advanceTime(REQUEST_TIMEOUT_MS + 100);
   expect(screen.getByText('This is taking too long. Try again.')).toBeOnTheScreen();
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Check your email')).toBeOnTheScreen();
 });
@@ -62,7 +58,7 @@ it('allows a new code every 30 seconds', async () => {
   expect(screen.getByText('You can ask for a new code in 30 s')).toBeOnTheScreen();
 
   await advanceTime(30_000);
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(requests.at(-1).body).toEqual({ phone: PHONE });
   expect(screen.getByText('You can ask for a new code in 30 s')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { pressControl } from '../../../testing/interactions';
 import { advanceTime, renderApp } from '../../../testing/renderApp';
 
 const LISTING = {
@@ -16,12 +17,6 @@ const LISTING = {
 const ADDRESS = { id: 'a1', label: 'Home', line1: '7 Cedar Lane', city: 'Austin', postcode: '733' };
 const MANAGEMENT_URL = 'https://provider.test/cards';
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-  await advanceTime(500);
-}
-
 async function openPaymentSheet(routes) {
   const rendered = await renderApp({
     screen: 'Checkout',
@@ -33,7 +28,7 @@ async function openPaymentSheet(routes) {
       ...routes,
     },
   });
-  await pressButton('Pay');
+  await pressControl('Pay');
   return rendered;
 }
 
@@ -43,7 +38,7 @@ it('enables Pay once the member returns from adding a card', async () => {
   await openPaymentSheet({ 'GET /payment-method': method });
   expect(screen.getByRole('button', { name: 'Pay $55.00' })).toBeDisabled();
 
-  await pressButton('Add payment method');
+  await pressControl('Add payment method');
   method.label = 'Card ending 0341';
   await act(async () => [false, true].forEach(isFocused => focusManager.setFocused(isFocused)));
   await advanceTime(100);
@@ -57,8 +52,8 @@ it('repeats the idempotency key when the response that created the order is lost
     'POST /orders': () => Promise.reject(new TypeError('Network request failed')),
   });
 
-  await pressButton('Pay $55.00');
-  await pressButton('Retry');
+  await pressControl('Pay $55.00');
+  await pressControl('Retry');
 
   const keys = requests
     .filter(request => request.route === 'POST /orders')

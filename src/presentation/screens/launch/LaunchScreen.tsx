@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 
 import { BrandGradient } from '../../components/BrandGradient';
 import { LoadFailure } from '../../components/EmptyState';
@@ -21,6 +21,7 @@ export function LaunchScreen({ queries }: { queries: UseQueryResult[] }) {
   }
   return (
     <BrandGradient accessible role="progressbar" aria-label="Loading" style={styles.splash}>
+      <StatusBar barStyle="light-content" />
       <LogoMark size={100} color="onBrand" />
     </BrandGradient>
   );

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../testing/FakeDevice';
 import { THREAD } from '../../../testing/fixtures';
-import { setAppState } from '../../../testing/interactions';
+import { pressControl, setAppState } from '../../../testing/interactions';
 import { advanceTime, createRefusal, renderApp } from '../../../testing/renderApp';
 
 const POLL_ROUTE = 'GET /threads/t1/messages/new';
@@ -39,14 +39,9 @@ async function renderThread({ device, onSend = refuseMessage } = {}) {
   return { ...app, addMessage, listRequests, listSentKeys };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-}
-
 async function sendMessage(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressControl('Send');
 }
 
 afterEach(() => setAppState('active'));
@@ -82,7 +77,7 @@ it('catches up on returning to the foreground', async () => {
 
 it('stops polling while another screen covers the thread', async () => {
   const { listRequests } = await renderThread();
-  await pressButton('Buy');
+  await pressControl('Buy');
   const pollCount = listRequests(POLL_ROUTE).length;
 
   await advanceTime(10_000);
@@ -94,7 +89,7 @@ it('reuses the idempotency key for a retry, and not for the next message', async
   const { listSentKeys } = await renderThread();
   await sendMessage('Hello');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
   await sendMessage('Hello');
 
   const [firstKey, retryKey, nextKey] = listSentKeys();
@@ -109,7 +104,7 @@ it('keeps a failed message and its idempotency key across a restart', async () =
   firstRun.unmount();
 
   const secondRun = await renderThread({ device });
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(secondRun.listSentKeys()).toEqual([firstRun.listSentKeys()[0]]);
 });
