@@ -15,7 +15,11 @@ from sorella.messaging.schemas import (
     ThreadReadRequest,
     ThreadResponse,
 )
-from sorella.messaging.serializers import serialize_inbox_entry, serialize_message, serialize_thread
+from sorella.messaging.serialization import (
+    serialize_inbox_entry,
+    serialize_message,
+    serialize_thread,
+)
 
 blueprint = Blueprint("messaging", __name__)
 

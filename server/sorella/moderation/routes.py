@@ -19,7 +19,7 @@ from sorella.moderation.schemas import (
     TakedownRequest,
     TranscriptPage,
 )
-from sorella.moderation.serializers import (
+from sorella.moderation.serialization import (
     serialize_report,
     serialize_report_summary,
     serialize_staff_listing,

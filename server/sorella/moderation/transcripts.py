@@ -8,7 +8,7 @@ from sorella.core.errors import ConflictOfInterestError, NotFoundError
 from sorella.core.pagination import PageQuery
 from sorella.messaging.messages import list_messages
 from sorella.messaging.models import Message, Thread
-from sorella.messaging.serializers import get_seller_name
+from sorella.messaging.serialization import get_seller_name
 from sorella.messaging.threads import find_thread
 from sorella.moderation.models import ReportStatus
 from sorella.moderation.reports import get_report, is_involved_in_report

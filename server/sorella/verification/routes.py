@@ -10,7 +10,7 @@ from sorella.verification.schemas import (
     VerificationRequestSummary,
     VerificationSubmission,
 )
-from sorella.verification.serializers import serialize_detail, serialize_summary
+from sorella.verification.serialization import serialize_detail, serialize_summary
 from sorella.verification.submission import submit_request
 
 blueprint = Blueprint("verification", __name__)
