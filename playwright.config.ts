@@ -8,6 +8,8 @@ const runningPreviewUrl = process.env.E2E_PREVIEW_URL;
 
 export default defineConfig({
   testDir: 'e2e',
+  // e2e/screens has its own configuration.
+  testIgnore: '**/e2e/screens/**',
   fullyParallel: true,
   workers: Number(process.env.E2E_WORKERS ?? 2),
   timeout: 120_000,

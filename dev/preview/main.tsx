@@ -6,7 +6,7 @@ import { TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { blockRequestsWhileOffline } from './fakes/connectivity';
 import { createFakeDeviceServices } from './fakes/services';
-import { options } from './options';
+import { getFontScale, options } from './options';
 import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 
@@ -18,11 +18,18 @@ Object.assign(TextInput.State, {
 blockRequestsWhileOffline();
 const services = await createFakeDeviceServices();
 
-createRoot(document.getElementById('root')!).render(
+const root = createRoot(document.getElementById('root')!);
+
+function renderPreview() {
+root.render(
   <>
     <PhoneFrame>
-      <App services={services} {...options} />
+      <App services={services} fontScale={getFontScale()} {...options} />
     </PhoneFrame>
     <ControlPanel services={services} />
   </>,
 );
+}
+
+renderPreview();
+addEventListener('popstate', renderPreview);

@@ -4,7 +4,6 @@ const screenName = parameters.get('screen');
 /** Query parameters of the preview's address. */
 export const options = {
   apiUrl: parameters.get('apiUrl') ?? `http://127.0.0.1:${import.meta.env.API_PORT}`,
-  fontScale: Number(parameters.get('fontScale') ?? 1),
   /** `screen`, with the JSON in `params`, opens that screen above the tabs. */
   initialNavigationState: screenName
     ? {
@@ -15,3 +14,8 @@ export const options = {
       }
     : undefined,
 };
+
+/** Returns the `fontScale` parameter, which can change while the app runs, as on a phone. */
+export function getFontScale(): number {
+  return Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+}

@@ -25,13 +25,14 @@ export const test = base.extend({
 
   /**
    * Opens the app on a new phone, signed in as `account` (null for signed out), and returns its
-   * page. A console error on any phone fails the test.
+   * page. `beforeLoad` receives the page before the app loads. A console error on any phone
+   * fails the test.
    */
   openApp: async ({ browser, server, baseURL }, provide) => {
     const contexts = [];
     const errors = [];
     await provide(
-      async (account, { screen, params, device = {}, fontScale = 1, ...contextOptions } = {}) => {
+      async (account, { screen, params, device = {}, fontScale = 1, beforeLoad, ...contextOptions } = {}) => {
         const storedValues = {
           'preview:device': JSON.stringify({ state: device, version: 0 }),
           ...(account && { 'preview:token': account.token, 'session:user-id': account.user.id }),
@@ -54,6 +55,7 @@ export const test = base.extend({
           fontScale,
           ...(screen && { screen, params: JSON.stringify(params ?? {}) }),
         });
+        await beforeLoad?.(page);
         await page.goto(`/?${query}`);
         return page;
       },

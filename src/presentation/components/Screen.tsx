@@ -12,6 +12,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStylesHook, shadows, spacing, useTheme } from '../theme';
 import { InvalidFieldsContext } from './Field';
 import { OfflineBanner } from './Offline';
+import { TabBarScrim } from './TabBarScrim';
 
 export interface FrameProps extends PropsWithChildren {
   header?: ReactNode;
@@ -28,6 +29,7 @@ export function ScreenFrame({ header, background = 'plain', children }: FramePro
       <OfflineBanner />
       {header}
       {children}
+      <TabBarScrim color={backgroundColor} />
     </View>
   );
 }

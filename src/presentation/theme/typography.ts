@@ -8,6 +8,7 @@ const EXTRA_BOLD = 'NotoSans-ExtraBold';
 // `maxScale` caps the system text size where text is already large or must fit a fixed bar.
 const TEXT_VARIANTS = {
   wordmark: { fontFamily: EXTRA_BOLD, fontSize: 40, lineHeight: 50, maxScale: 1 },
+  headerWordmark: { fontFamily: EXTRA_BOLD, fontSize: 24, lineHeight: 32, maxScale: 1 },
   display: { fontFamily: EXTRA_BOLD, fontSize: 30, lineHeight: 38, maxScale: 1.3 },
   title: { fontFamily: BOLD, fontSize: 22, lineHeight: 28, maxScale: 1.5 },
   heading: { fontFamily: BOLD, fontSize: 17, lineHeight: 24, maxScale: 1.7 },

@@ -31,6 +31,7 @@ export function CodeInput({ code, onChange, error }: Props) {
         value={code}
         onChangeText={text => onChange(extractCode(text))}
         rootStyle={styles.row}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -52,6 +53,8 @@ export function CodeInput({ code, onChange, error }: Props) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { gap: spacing.sm },
+  // The cells draw the digits, and the input only covers them.
+  input: { color: 'transparent' },
   cell: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 0 },
   focusedCell: { borderWidth: 2, borderColor: colors.primary },
 }));

@@ -16,7 +16,7 @@ export function HomeHeader() {
     <>
       <Row gap="sm">
         <LogoMark size={30} />
-        <Text variant="title" role="heading" aria-label="Sorella" style={styles.fill}>
+        <Text variant="headerWordmark" role="heading" aria-label="Sorella" style={styles.fill}>
           sorella
         </Text>
         <IconButton

@@ -1,0 +1,47 @@
+/** Playwright route handlers that change the API's answers, so no scene alters the demo data. */
+
+const LONG_TITLE = 'Hand-embroidered vintage silk evening dress with pearl buttons and a full lining';
+const MAX_AMOUNT_MINOR = 10_000_000;
+const AMOUNT_KEYS = ['priceMinor', 'itemMinor', 'totalMinor', 'netMinor', 'amountMinor'];
+
+/** Leaves the request unanswered. */
+export function holdRequest() {}
+
+export function dropRequest(route) {
+  return route.abort();
+}
+
+export const refuseRequest = (status, code, message) => route =>
+  route.fulfill({ status, json: { code, message } });
+
+/** Answers with the real response, after `transformBody` has changed it. */
+export const transformResponse = transformBody => async route => {
+  const response = await route.fetch();
+  const isJson = response.ok() && response.headers()['content-type'] === 'application/json';
+  await route.fulfill({ response, json: isJson ? transformBody(await response.json()) : undefined });
+};
+
+export const overrideFields = values => transformResponse(body => ({ ...body, ...values }));
+
+export const returnEmptyPage = overrideFields({ items: [], nextCursor: null });
+
+/** Gives every item the longest title and the highest price that the API accepts. */
+export const maximizeContent = transformResponse(body =>
+  JSON.parse(JSON.stringify(body), (key, value) => {
+    if (key === 'title') {
+      return LONG_TITLE;
+    }
+    return AMOUNT_KEYS.includes(key) ? MAX_AMOUNT_MINOR : value;
+  }),
+);
+
+/** Answers a request to publish with an existing listing of the same title. */
+export async function returnListingWithTitle(route) {
+  const request = route.request();
+  const fetchJson = async url => (await route.fetch({ url, method: 'GET', postData: '' })).json();
+  if (request.method() !== 'POST') {
+    return route.fallback();
+  }
+  const { items } = await fetchJson(`${request.url()}?q=${request.postDataJSON().title}`);
+  return route.fulfill({ status: 201, json: await fetchJson(`${request.url()}/${items[0].id}`) });
+}

@@ -1,0 +1,50 @@
+import { findListing } from '../lookups';
+import { returnListingWithTitle } from '../responses';
+import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
+import { choosePhotos, fillField, goOffline, pressButton, pressControl, scrollToEnd, scrollToStart } from '../steps';
+
+const emptyForm: Scene = { member: 'Noor', screen: 'ListingForm' };
+const filledForm = addSteps(
+  emptyForm,
+  pressButton('Add photos'),
+  choosePhotos(findListing('Mustard cable cardigan')),
+  fillField('Title', 'Mustard cable cardigan'),
+  pressControl('radio', 'Clothes'),
+  pressControl('radio', 'Pre-loved'),
+  fillField('Price', '50.00'),
+  scrollToStart,
+);
+const myShop: Scene = { member: 'Noor', screen: 'MyShop' };
+const rowMenu = addSteps(myShop, pressButton('Options for'));
+const newPayoutAccount: Scene = { member: 'Grace', screen: 'PayoutAccount' };
+
+export const SELLING_SCENES: Scenes = {
+  'sell-empty': emptyForm,
+  sell: filledForm,
+  'sell-offline': addSteps(filledForm, goOffline),
+  'sell-errors': addSteps(emptyForm, pressButton('Publish')),
+  'sell-food': addSteps(emptyForm, pressControl('radio', 'Food'), scrollToEnd),
+  'sell-photo-sheet': addSteps(emptyForm, pressButton('Add photos')),
+  'sell-camera-denied': {
+    ...addSteps(emptyForm, pressButton('Add photos'), pressButton('Take a photo')),
+    device: { isCameraDenied: true },
+  },
+  'sell-pickup-sheet': addSteps(emptyForm, pressButton('Pickup')),
+  'sell-edit': { ...emptyForm, params: findListing('Navy floral sundress'), isMain: true },
+  'sell-published': addResponses(addSteps(filledForm, pressButton('Publish')), {
+    '/listings': returnListingWithTitle,
+  }),
+  'my-shop': { ...myShop, isMain: true },
+  'my-shop-empty': { ...myShop, member: 'newcomer' },
+  'my-shop-managed': { ...myShop, member: 'Elena' },
+  'my-shop-management-requested': { ...myShop, member: 'Grace' },
+  'my-shop-payout-failed': { ...myShop, member: 'Zainab' },
+  'my-shop-sold-out': addSteps(myShop, pressControl('radio', 'Sold out')),
+  'my-shop-row-sheet': rowMenu,
+  'my-shop-delete-sheet': addSteps(rowMenu, pressButton('Delete')),
+  'my-shop-restock-sheet': addSteps(myShop, pressControl('radio', 'Sold out'), pressButton('Options for'), pressButton('Restock')),
+  'my-shop-rename-sheet': addSteps(myShop, pressButton('Rename shop')),
+  'my-shop-management-sheet': addSteps(myShop, pressControl('switch', 'Manage my shop')),
+  'payout-account': { member: 'Noor', screen: 'PayoutAccount' },
+  'payout-account-errors': addSteps(newPayoutAccount, pressButton('Save account')),
+};

@@ -1,0 +1,81 @@
+import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
+import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
+import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
+import { fillField, pressButton, pressControl, scrollToEnd } from '../steps';
+
+function createStaffScene(screen: Scene['screen'], params?): Scene {
+  return { member: 'Maya', screen, params };
+}
+
+const createReviewScene = title => createStaffScene('ClaimReview', findQueuedClaim(title));
+
+const claimQueue = createStaffScene('ClaimQueue');
+const review = createReviewScene('Heather-glaze mug');
+const unconfirmedReview = createReviewScene('Green painted teapot');
+const applicants = createStaffScene('VerificationQueue');
+const applicant = createStaffScene('VerificationReview', findApplicant('Leila Farouk'));
+const alerts = createStaffScene('OrderAlerts');
+const shops = createStaffScene('ManagedShops');
+const reports = createStaffScene('ReportQueue');
+const listingSearch = addSteps(createStaffScene('StaffListingSearch'), fillField('Search listings', 'rose'));
+
+function createRefundScene(refundStatus, expectedText): Scene {
+  const responses = { '/staff/claims/:id': overrideFields({ refundStatus }) };
+  return addResponses(unconfirmedReview, responses, expectedText);
+}
+
+/** Shows one alert of a `type` that the demo lacks, since it takes days or a gateway outage. */
+function createAlertScene(type, state, allowedActions, expectedText): Scene {
+  const values = { type, state, allowedActions, reason: null, claimId: 'unused' };
+  const replaceAlerts = transformResponse(({ items }) => ({
+    items: [{ ...items.find(alert => alert.trackingNo), ...values }],
+    nextCursor: null,
+  }));
+  return addResponses(alerts, { '/staff/order-alerts': replaceAlerts }, expectedText);
+}
+
+export const STAFF_SCENES: Scenes = {
+  staff: { ...createStaffScene('StaffHome'), isMain: true },
+  'staff-claims': claimQueue,
+  'staff-claims-decided': addSteps(claimQueue, pressControl('tab', 'Decided')),
+  'staff-claims-empty': addResponses(claimQueue, { '/staff/claims': returnEmptyPage }),
+  'review-replied': { ...review, isMain: true },
+  'review-end': addSteps(unconfirmedReview, scrollToEnd),
+  'review-no-reply': createReviewScene('Rust floral sundress'),
+  'review-refund-sheet': addSteps(review, pressButton(/^Refund ·/)),
+  'review-reject-sheet': addSteps(review, pressButton(/^Reject$/)),
+  'review-refund-in-progress': createRefundScene('in_progress', 'Refund in progress'),
+  'review-refund-unconfirmed': { ...unconfirmedReview, expectedText: 'Refund not confirmed' },
+  'review-refund-overdue': createRefundScene('overdue', 'over a day'),
+  'review-refund-not-sent': createRefundScene('not_applied', 'Refund not sent'),
+  'review-refund-refused': createReviewScene('Desert Dusk palette'),
+  'review-refunded': createReviewScene('Plum pleated skirt'),
+  'review-rejected': createReviewScene('Oatmeal cable cardigan'),
+  'review-conflict-of-interest': addResponses(review, {
+    '/staff/claims/:id': overrideFields({ refundBlocker: 'conflict_of_interest', rejectBlocker: 'conflict_of_interest' }),
+  }),
+  'staff-verifications': applicants,
+  'staff-verifications-empty': addResponses(applicants, { '/staff/verification-requests': returnEmptyPage }),
+  'staff-verification': applicant,
+  'staff-verification-reject-sheet': addSteps(applicant, pressButton('Reject')),
+  alerts,
+  'alerts-end': addSteps(alerts, scrollToEnd),
+  'alerts-empty': addResponses(alerts, { '/staff/order-alerts': returnEmptyPage }),
+  'alerts-cancel-sheet': addSteps(alerts, pressButton('Cancel and refund')),
+  'alert-not-delivered': createAlertScene('not_delivered', 'picked_up', ['mark_delivered', 'cancel'], 'Not delivered'),
+  'alert-charge-unconfirmed': createAlertScene('charge_unconfirmed', 'cancelled', ['retry'], 'Payment not confirmed'),
+  'alert-refund-refused': createAlertScene('refund_failed', 'cancelled', ['retry'], 'Refund refused'),
+  'alert-refund-unconfirmed': createAlertScene('refund_unconfirmed', 'disputed', ['review_claim'], 'Review claim'),
+  'alert-payout-unconfirmed': createAlertScene('payout_unconfirmed', 'completed', ['retry'], 'Payout not confirmed'),
+  'staff-shop-requests': shops,
+  'staff-shop-requests-empty': addResponses(shops, { '/staff/shops': returnEmptyPage }),
+  'staff-shops': addSteps(shops, pressControl('tab', 'Managed')),
+  'staff-shop': createStaffScene('MyShop', findManagedShop('Casa Elena')),
+  'staff-shop-orders': createStaffScene('ManagedOrders', findManagedShop('Casa Elena')),
+  'staff-reports': reports,
+  'staff-reports-empty': addResponses(reports, { '/staff/reports': returnEmptyPage }),
+  'staff-report-conversation': createStaffScene('ReportReview', findReport('scam')),
+  'staff-report-listing': createStaffScene('ReportReview', findReport('other')),
+  'staff-listing-search': listingSearch,
+  'staff-takedown-sheet': addSteps(listingSearch, pressButton('Take down')),
+};
