@@ -1,4 +1,11 @@
-import { checkAccessibility, checkOverflow, NARROW_VIEWPORT, setColorScheme, setDisplay, waitUntilIdle } from './support/audits';
+import {
+  checkAccessibility,
+  checkOverflow,
+  NARROW_VIEWPORT,
+  setColorScheme,
+  setDisplay,
+  waitUntilIdle,
+} from './support/audits';
 import { createClaim } from './support/claims';
 import { createListing, createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
@@ -12,7 +19,10 @@ const MAIN_SCREENS = {
   },
   async Listing(api) {
     const listing = await createListing(api, await api.createAccount());
-    return [await api.createAccount(), { screen: 'ListingDetail', params: { listingId: listing.id } }];
+    return [
+      await api.createAccount(),
+      { screen: 'ListingDetail', params: { listingId: listing.id } },
+    ];
   },
   Sell: async api => [await api.createAccount(), { screen: 'ListingForm' }],
   async Orders(api) {

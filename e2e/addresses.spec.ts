@@ -13,7 +13,7 @@ test('adds a first address from Profile', async ({ api, openApp }) => {
   await page.getByRole('button', { name: 'Save address' }).click();
 
   await expect(
-    page.getByRole('button', { name: 'Home 4 Mill Lane, Denver 80014 Default' }),
+    page.getByRole('button', { name: 'Home 4 Mill Lane Denver 80014 Default' }),
   ).toBeVisible();
 });
 

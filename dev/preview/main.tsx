@@ -21,14 +21,14 @@ const services = await createFakeDeviceServices();
 const root = createRoot(document.getElementById('root')!);
 
 function renderPreview() {
-root.render(
-  <>
-    <PhoneFrame>
-      <App services={services} fontScale={getFontScale()} {...options} />
-    </PhoneFrame>
-    <ControlPanel services={services} />
-  </>,
-);
+  root.render(
+    <>
+      <PhoneFrame>
+        <App services={services} fontScale={getFontScale()} {...options} />
+      </PhoneFrame>
+      <ControlPanel services={services} />
+    </>,
+  );
 }
 
 renderPreview();

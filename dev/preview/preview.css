@@ -115,7 +115,10 @@ body {
   }
 }
 
-/* The browser ignores StatusBar, with which the screens on the gradient ask for light content. */
-.phone:has([data-testid='brand-screen']:not([aria-hidden='true'] *)) .status-bar {
+/* The browser ignores StatusBar, with which the gradient and the photo viewer ask for light content. */
+.phone:has(
+    :is([data-testid='brand-screen'], [data-testid='photo-viewer']):not([aria-hidden='true'] *)
+  )
+  .status-bar {
   color: white;
 }

@@ -2,15 +2,35 @@ import { SCENES } from './scenes';
 import { test } from './test';
 
 // Photos from DEMO_PHOTO_DIRECTORY are not the project's own, so they stay out of docs/.
-const OUTPUT_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY ? 'build/screenshots/gallery' : 'docs/images';
+const OUTPUT_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY
+  ? 'build/screenshots/gallery'
+  : 'docs/images';
 const IMAGE_OPTIONS = { type: 'jpeg', quality: 68 };
 
 /** The scenes of each image, from left to right. */
 const IMAGES = {
   overview: ['home', 'listing', 'sell', 'claim-refunded-buyer', 'my-shop:dark'],
-  'join-and-browse': ['welcome', 'verification-none', 'home-categories', 'search-filter-sheet', 'thread'],
-  'buy-and-sell': ['checkout-payment-sheet', 'orders-selling', 'order-accepted-seller', 'my-shop', 'profile'],
-  'buyer-protection': ['order-delivered-buyer', 'claim-form-filled', 'claim-replied-buyer', 'staff', 'review-refund-unconfirmed'],
+  'join-and-browse': [
+    'welcome',
+    'verification-none',
+    'home-categories',
+    'search-filter-sheet',
+    'thread',
+  ],
+  'buy-and-sell': [
+    'checkout-payment-sheet',
+    'orders-selling',
+    'order-accepted-seller',
+    'my-shop',
+    'profile',
+  ],
+  'buyer-protection': [
+    'order-delivered-buyer',
+    'claim-form-filled',
+    'claim-replied-buyer',
+    'staff',
+    'review-refund-unconfirmed',
+  ],
   states: ['home-empty', 'sell-offline', 'sell-camera-denied', 'home:dark', 'inbox:dark'],
 };
 
@@ -31,6 +51,8 @@ for (const [imageName, entries] of Object.entries(IMAGES)) {
     }
 
     await page.setContent(`<!doctype html><style>${STYLE}</style>${imageTags.join('')}`);
-    await page.locator('body').screenshot({ ...IMAGE_OPTIONS, path: `${OUTPUT_DIRECTORY}/${imageName}.jpg` });
+    await page
+      .locator('body')
+      .screenshot({ ...IMAGE_OPTIONS, path: `${OUTPUT_DIRECTORY}/${imageName}.jpg` });
   });
 }

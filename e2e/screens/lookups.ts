@@ -74,5 +74,7 @@ export const findManagedShop = name => async session => {
 
 export const findFailedPayout = async session => {
   const paths = ['/orders?side=selling'];
-  return { orderId: (await findItem(session, paths, order => order.payout?.status === 'failed')).id };
+  return {
+    orderId: (await findItem(session, paths, order => order.payout?.status === 'failed')).id,
+  };
 };

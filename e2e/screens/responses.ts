@@ -1,6 +1,7 @@
 /** Playwright route handlers that change the API's answers, so no scene alters the demo data. */
 
-const LONG_TITLE = 'Hand-embroidered vintage silk evening dress with pearl buttons and a full lining';
+const LONG_TITLE =
+  'Hand-embroidered vintage silk evening dress with pearl buttons and a full lining';
 const MAX_AMOUNT_MINOR = 10_000_000;
 const AMOUNT_KEYS = ['priceMinor', 'itemMinor', 'totalMinor', 'netMinor', 'amountMinor'];
 
@@ -18,7 +19,10 @@ export const refuseRequest = (status, code, message) => route =>
 export const transformResponse = transformBody => async route => {
   const response = await route.fetch();
   const isJson = response.ok() && response.headers()['content-type'] === 'application/json';
-  await route.fulfill({ response, json: isJson ? transformBody(await response.json()) : undefined });
+  await route.fulfill({
+    response,
+    json: isJson ? transformBody(await response.json()) : undefined,
+  });
 };
 
 export const overrideFields = values => transformResponse(body => ({ ...body, ...values }));

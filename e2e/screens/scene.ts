@@ -32,6 +32,10 @@ export function addSteps(scene: Scene, ...steps: Function[]): Scene {
 }
 
 /** Returns `scene` with `responses` in place of the API's own. */
-export function addResponses(scene: Scene, responses: Scene['responses'], expectedText?: Scene['expectedText']): Scene {
+export function addResponses(
+  scene: Scene,
+  responses: Scene['responses'],
+  expectedText?: Scene['expectedText'],
+): Scene {
   return { ...scene, responses, expectedText, isMain: false };
 }

@@ -1,4 +1,10 @@
-import { checkAccessibility, checkOverflow, NARROW_VIEWPORT, setColorScheme, setDisplay } from '../support/audits';
+import {
+  checkAccessibility,
+  checkOverflow,
+  NARROW_VIEWPORT,
+  setColorScheme,
+  setDisplay,
+} from '../support/audits';
 import { maximizeContent } from './responses';
 import { addResponses } from './scene';
 import { SCENES } from './scenes';

@@ -1,18 +1,22 @@
 /** Each step returns a function that acts on a scene's page. */
 
 /** Presses a control, in the open sheet if there is one. */
-export const pressControl = (role, name) => async ({ page }) => {
-  const sheet = page.getByRole('dialog');
-  const scope = (await sheet.count()) > 0 ? sheet : page;
-  await scope.getByRole(role, { name }).first().click();
-};
+export const pressControl =
+  (role, name) =>
+  async ({ page }) => {
+    const sheet = page.getByRole('dialog');
+    const scope = (await sheet.count()) > 0 ? sheet : page;
+    await scope.getByRole(role, { name }).first().click();
+  };
 
 export const pressButton = name => pressControl('button', name);
 
-export const fillField = (label, text) => async ({ page }) => {
-  const field = page.getByLabel(label).and(page.locator('input, textarea'));
-  await field.fill(text);
-};
+export const fillField =
+  (label, text) =>
+  async ({ page }) => {
+    const field = page.getByLabel(label).and(page.locator('input, textarea'));
+    await field.fill(text);
+  };
 
 /** Answers the open source sheet with the photos of the listing that `findParams` finds. */
 export const choosePhotos = findParams => async session => {
@@ -29,18 +33,23 @@ export const choosePhotos = findParams => async session => {
   const chooserPromise = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from gallery' }).click();
   await (await chooserPromise).setFiles(files);
-  await page.getByRole('button', { name: `Photo ${files.length}` }).first().waitFor();
+  await page
+    .getByRole('button', { name: `Photo ${files.length}` })
+    .first()
+    .waitFor();
 };
 
-const setScrollTop = top => ({ page }) =>
-  page.locator('.phone').evaluate((phone, scrollTop) => {
-    document.activeElement.blur();
-    for (const element of phone.querySelectorAll('div')) {
-      if (getComputedStyle(element).overflowY === 'auto') {
-        element.scrollTop = scrollTop;
+const setScrollTop =
+  top =>
+  ({ page }) =>
+    page.locator('.phone').evaluate((phone, scrollTop) => {
+      document.activeElement.blur();
+      for (const element of phone.querySelectorAll('div')) {
+        if (getComputedStyle(element).overflowY === 'auto') {
+          element.scrollTop = scrollTop;
+        }
       }
-    }
-  }, top);
+    }, top);
 
 export const scrollToStart = setScrollTop(0);
 

@@ -90,6 +90,7 @@ export const test = base.extend({
       }
       if (scene.expectedText) {
         await expect(page.getByText(scene.expectedText).last()).toBeVisible();
+        await waitUntilLoaded();
       }
       return page;
     });

@@ -32,7 +32,10 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(
-      async (account, { screen, params, device = {}, fontScale = 1, beforeLoad, ...contextOptions } = {}) => {
+      async (
+        account,
+        { screen, params, device = {}, fontScale = 1, beforeLoad, ...contextOptions } = {},
+      ) => {
         const storedValues = {
           'preview:device': JSON.stringify({ state: device, version: 0 }),
           ...(account && { 'preview:token': account.token, 'session:user-id': account.user.id }),

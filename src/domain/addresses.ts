@@ -43,11 +43,11 @@ export function createBlankAddressValues(
   };
 }
 
-/** Formats as in "18 Alder Street, Austin 73301". */
+/** Formats on two lines, as in "18 Alder Street" and "Austin 73301". */
 export function formatAddress({
   line1,
   city,
   postcode,
 }: Pick<Address, 'line1' | 'city' | 'postcode'>): string {
-  return `${line1}, ${city} ${postcode}`;
+  return `${line1}\n${city} ${postcode}`;
 }

@@ -14,6 +14,8 @@ const dateFormat = new Intl.DateTimeFormat(undefined, {
   year: 'numeric',
 });
 const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'short', year: 'numeric' });
+// Within half a year, a day and month are unambiguous.
+const YEARLESS_DAY_COUNT = 182;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Returns the local calendar date of `date` as `YYYY-MM-DD`, without passing through UTC. */
@@ -47,7 +49,7 @@ export function formatDay(isoDate: string, now = new Date()): string {
   if (Math.abs(dayOffset) < 7) {
     return RELATIVE_DAY_NAMES[dayOffset] ?? weekdayFormat.format(date);
   }
-  return (date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat).format(date);
+  return (Math.abs(dayOffset) < YEARLESS_DAY_COUNT ? dayFormat : dateFormat).format(date);
 }
 
 /** Formats as in "Tue, 19:42". */

@@ -1,6 +1,6 @@
 import type { Schemas } from '../types/api';
 import { formatDay, formatDayAndTime, formatTime } from './dates';
-import { CONDITION_LABELS } from './listings';
+import { CONDITION_LABELS, formatSize } from './listings';
 
 export type Order = Schemas['OrderResponse'];
 export type OrderSummary = Schemas['OrderSummary'];
@@ -21,8 +21,8 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
 
 /** Formats as in "Thu, 10:00–12:00". */
 export function formatPickupWindow({ startsAt, endsAt }: Schemas['PickupWindow']): string {
-  // No-break spaces and a word joiner keep the hours together on one line.
-  const hours = `${formatTime(startsAt)}–\u2060${formatTime(endsAt)}`.replace(/\s/g, '\u00a0');
+  // No-break spaces keep each time on one line.
+  const hours = `${formatTime(startsAt)}–${formatTime(endsAt)}`.replace(/\s/g, '\u00a0');
   return `${formatDay(startsAt)}, ${hours}`;
 }
 
@@ -33,7 +33,9 @@ export function formatDeadline(isoTime: string): string {
 
 /** Formats as in "Pre-loved · Size S". */
 export function formatConditionAndSize({ condition, size }: Pick<Order, 'condition' | 'size'>) {
-  return size ? `${CONDITION_LABELS[condition]} · Size ${size}` : CONDITION_LABELS[condition];
+  return size
+    ? `${CONDITION_LABELS[condition]} · ${formatSize(size)}`
+    : CONDITION_LABELS[condition];
 }
 
 export function countOrdersNeedingAction(orders: OrderSummary[]): number {

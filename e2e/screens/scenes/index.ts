@@ -15,15 +15,35 @@ const LOADED_SCENES: Scenes = {
 };
 
 // One scene for each shape of skeleton.
-const LOADING_NAMES = ['home', 'listing', 'shop', 'inbox', 'thread', 'sell-edit', 'my-shop', 'checkout', 'orders-buying', 'order-paid-buyer', 'staff', 'review-replied'];
+const LOADING_NAMES = [
+  'home',
+  'listing',
+  'shop',
+  'inbox',
+  'thread',
+  'sell-edit',
+  'my-shop',
+  'checkout',
+  'orders-buying',
+  'order-paid-buyer',
+  'staff',
+  'review-replied',
+];
 // One scene for each layout around the shared error and offline states.
 const FAILING_NAMES = ['home', 'listing', 'thread', 'my-shop', 'orders-buying', 'staff'];
 
-const failWithServerError = refuseRequest(500, 'internal_error', 'Something went wrong on our side. Please try again.');
+const failWithServerError = refuseRequest(
+  500,
+  'internal_error',
+  'Something went wrong on our side. Please try again.',
+);
 
 function createVariants(names, suffix, responses, expectedText?): Scenes {
   return Object.fromEntries(
-    names.map(name => [`${name}-${suffix}`, addResponses(LOADED_SCENES[name], responses, expectedText)]),
+    names.map(name => [
+      `${name}-${suffix}`,
+      addResponses(LOADED_SCENES[name], responses, expectedText),
+    ]),
   );
 }
 
@@ -31,6 +51,11 @@ export const SCENES: Scenes = {
   ...LOADED_SCENES,
   ...createVariants(LOADING_NAMES, 'loading', { '*': holdRequest }),
   ...createVariants(FAILING_NAMES, 'error', { '*': failWithServerError }, 'Retry'),
-  ...createVariants(['home', 'listing'], 'unreachable', { '*': dropRequest, '/health': dropRequest }, 'You’re offline'),
+  ...createVariants(
+    ['home', 'listing'],
+    'unreachable',
+    { '*': dropRequest, '/health': dropRequest },
+    'You’re offline',
+  ),
   'launch-error': addResponses(LOADED_SCENES.home, { '/config': failWithServerError }, 'Retry'),
 };

@@ -1,7 +1,21 @@
-import { findClaim, findFailedPayout, findListing, findOrder, findOrderedListing } from '../lookups';
+import {
+  findClaim,
+  findFailedPayout,
+  findListing,
+  findOrder,
+  findOrderedListing,
+} from '../lookups';
 import { overrideFields } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { choosePhotos, fillField, goOffline, pressButton, pressControl, scrollToEnd, scrollToStart } from '../steps';
+import {
+  choosePhotos,
+  fillField,
+  goOffline,
+  pressButton,
+  pressControl,
+  scrollToEnd,
+  scrollToStart,
+} from '../steps';
 
 // The item, buyer and seller of the demo order in each state.
 const ORDERS = {
@@ -37,13 +51,21 @@ function createOrderScene(member, title): Scene {
   return { member, screen: 'OrderDetail', params: findOrder(title) };
 }
 
-const checkout: Scene = { member: 'Amira', screen: 'Checkout', params: findListing('Navy floral sundress') };
+const checkout: Scene = {
+  member: 'Amira',
+  screen: 'Checkout',
+  params: findListing('Navy floral sundress'),
+};
 const buying: Scene = { member: 'Amira', screen: 'Orders', params: { side: 'buying' } };
 const selling: Scene = { member: 'Noor', screen: 'Orders', params: { side: 'selling' } };
 const unpaidOrder = createOrderScene('Amira', 'Tortoiseshell sunglasses');
 const deliveredOrder = createOrderScene('Amira', 'Navy Mary Jane flats');
 const claimForm: Scene = { ...deliveredOrder, screen: 'ClaimForm' };
-const claim: Scene = { member: 'Amira', screen: 'ClaimDetail', params: findClaim('Heather-glaze mug') };
+const claim: Scene = {
+  member: 'Amira',
+  screen: 'ClaimDetail',
+  params: findClaim('Heather-glaze mug'),
+};
 
 export const ORDER_SCENES: Scenes = {
   checkout: { ...checkout, isMain: true },
@@ -71,7 +93,8 @@ export const ORDER_SCENES: Scenes = {
   'order-not-accepted-in-time': createOrderScene('Hana', 'Vintage wildflower guide'),
   'order-paid-out': createOrderScene('Noor', 'Burgundy top-handle bag'),
   'order-payout-failed': {
-    member: 'Zainab', screen: 'OrderDetail',
+    member: 'Zainab',
+    screen: 'OrderDetail',
     params: findFailedPayout,
     expectedText: 'Payout failed',
   },
@@ -91,5 +114,9 @@ export const ORDER_SCENES: Scenes = {
   ...createScenesForBothSides('claim', 'ClaimDetail', findClaim, CLAIMS),
   'claim-replied-buyer': { ...claim, isMain: true },
   'claim-end': addSteps(claim, scrollToEnd),
-  'claim-reply': { member: 'Noor', screen: 'ClaimReply', params: findClaim('Rust floral sundress') },
+  'claim-reply': {
+    member: 'Noor',
+    screen: 'ClaimReply',
+    params: findClaim('Rust floral sundress'),
+  },
 };

@@ -1,7 +1,15 @@
 import { findListing } from '../lookups';
 import { returnListingWithTitle } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { choosePhotos, fillField, goOffline, pressButton, pressControl, scrollToEnd, scrollToStart } from '../steps';
+import {
+  choosePhotos,
+  fillField,
+  goOffline,
+  pressButton,
+  pressControl,
+  scrollToEnd,
+  scrollToStart,
+} from '../steps';
 
 const emptyForm: Scene = { member: 'Noor', screen: 'ListingForm' };
 const filledForm = addSteps(
@@ -42,7 +50,12 @@ export const SELLING_SCENES: Scenes = {
   'my-shop-sold-out': addSteps(myShop, pressControl('radio', 'Sold out')),
   'my-shop-row-sheet': rowMenu,
   'my-shop-delete-sheet': addSteps(rowMenu, pressButton('Delete')),
-  'my-shop-restock-sheet': addSteps(myShop, pressControl('radio', 'Sold out'), pressButton('Options for'), pressButton('Restock')),
+  'my-shop-restock-sheet': addSteps(
+    myShop,
+    pressControl('radio', 'Sold out'),
+    pressButton('Options for'),
+    pressButton('Restock'),
+  ),
   'my-shop-rename-sheet': addSteps(myShop, pressButton('Rename shop')),
   'my-shop-management-sheet': addSteps(myShop, pressControl('switch', 'Manage my shop')),
   'payout-account': { member: 'Noor', screen: 'PayoutAccount' },

@@ -1,7 +1,7 @@
 import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
 import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { fillField, pressButton, pressControl, scrollToEnd } from '../steps';
+import { pressButton, pressControl, scrollToEnd } from '../steps';
 
 function createStaffScene(screen: Scene['screen'], params?): Scene {
   return { member: 'Maya', screen, params };
@@ -17,7 +17,7 @@ const applicant = createStaffScene('VerificationReview', findApplicant('Leila Fa
 const alerts = createStaffScene('OrderAlerts');
 const shops = createStaffScene('ManagedShops');
 const reports = createStaffScene('ReportQueue');
-const listingSearch = addSteps(createStaffScene('StaffListingSearch'), fillField('Search listings', 'rose'));
+const listingSearch = createStaffScene('StaffListingSearch');
 
 function createRefundScene(refundStatus, expectedText): Scene {
   const responses = { '/staff/claims/:id': overrideFields({ refundStatus }) };
@@ -52,21 +52,51 @@ export const STAFF_SCENES: Scenes = {
   'review-refunded': createReviewScene('Plum pleated skirt'),
   'review-rejected': createReviewScene('Oatmeal cable cardigan'),
   'review-conflict-of-interest': addResponses(review, {
-    '/staff/claims/:id': overrideFields({ refundBlocker: 'conflict_of_interest', rejectBlocker: 'conflict_of_interest' }),
+    '/staff/claims/:id': overrideFields({
+      refundBlocker: 'conflict_of_interest',
+      rejectBlocker: 'conflict_of_interest',
+    }),
   }),
   'staff-verifications': applicants,
-  'staff-verifications-empty': addResponses(applicants, { '/staff/verification-requests': returnEmptyPage }),
+  'staff-verifications-empty': addResponses(applicants, {
+    '/staff/verification-requests': returnEmptyPage,
+  }),
   'staff-verification': applicant,
   'staff-verification-reject-sheet': addSteps(applicant, pressButton('Reject')),
   alerts,
   'alerts-end': addSteps(alerts, scrollToEnd),
   'alerts-empty': addResponses(alerts, { '/staff/order-alerts': returnEmptyPage }),
   'alerts-cancel-sheet': addSteps(alerts, pressButton('Cancel and refund')),
-  'alert-not-delivered': createAlertScene('not_delivered', 'picked_up', ['mark_delivered', 'cancel'], 'Not delivered'),
-  'alert-charge-unconfirmed': createAlertScene('charge_unconfirmed', 'cancelled', ['retry'], 'Payment not confirmed'),
-  'alert-refund-refused': createAlertScene('refund_failed', 'cancelled', ['retry'], 'Refund refused'),
-  'alert-refund-unconfirmed': createAlertScene('refund_unconfirmed', 'disputed', ['review_claim'], 'Review claim'),
-  'alert-payout-unconfirmed': createAlertScene('payout_unconfirmed', 'completed', ['retry'], 'Payout not confirmed'),
+  'alert-not-delivered': createAlertScene(
+    'not_delivered',
+    'picked_up',
+    ['mark_delivered', 'cancel'],
+    'Not delivered',
+  ),
+  'alert-charge-unconfirmed': createAlertScene(
+    'charge_unconfirmed',
+    'cancelled',
+    ['retry'],
+    'Payment not confirmed',
+  ),
+  'alert-refund-refused': createAlertScene(
+    'refund_failed',
+    'cancelled',
+    ['retry'],
+    'Refund refused',
+  ),
+  'alert-refund-unconfirmed': createAlertScene(
+    'refund_unconfirmed',
+    'disputed',
+    ['review_claim'],
+    'Review claim',
+  ),
+  'alert-payout-unconfirmed': createAlertScene(
+    'payout_unconfirmed',
+    'completed',
+    ['retry'],
+    'Payout not confirmed',
+  ),
   'staff-shop-requests': shops,
   'staff-shop-requests-empty': addResponses(shops, { '/staff/shops': returnEmptyPage }),
   'staff-shops': addSteps(shops, pressControl('tab', 'Managed')),

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../data/api/ApiError';
@@ -16,7 +17,7 @@ interface Props extends StatusHeroProps {
 
 export function EmptyState({ illustration, action, ...heroProps }: Props) {
   return (
-    <Column gap="md" align="center" justify="center" style={styles.state}>
+    <Column gap="md" align="center" style={styles.state}>
       {illustration}
       <StatusHero {...heroProps} />
       {action && <Button {...action} style={styles.button} />}
@@ -26,6 +27,8 @@ export function EmptyState({ illustration, action, ...heroProps }: Props) {
 
 /** What a screen shows when it has no data, because of an error or because it is offline. */
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  // The launch screen renders outside the navigator.
+  const navigation = useContext(NavigationContext);
   if (!useIsOnline()) {
     return (
       <EmptyState
@@ -43,6 +46,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
         tone="neutral"
         title="No longer available"
         message={getErrorMessage(error)}
+        action={navigation && { label: 'Go back', onPress: () => navigation.goBack() }}
       />
     );
   }
@@ -58,6 +62,6 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: 48 },
+  state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: 80, paddingBottom: spacing.xxl },
   button: { paddingHorizontal: spacing.xxl },
 });

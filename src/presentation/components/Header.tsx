@@ -25,7 +25,13 @@ export function Header({ title, leading = 'back', trailing }: Props) {
         label={leading === 'back' ? 'Back' : 'Close'}
         onPress={navigation.goBack}
       />
-      <Text variant="heading" role="heading" align="center" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="headerTitle"
+        role="heading"
+        align="center"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.trailing}>{trailing}</View>

@@ -21,34 +21,39 @@ interface Props {
 /** A listing, order or claim as a row with its thumbnail. Put it in a `RowGroup`. */
 export function ItemRow({ photoUrl, title, subtitle, status, action, onPress }: Props) {
   const { isLargeText } = useTheme();
+  const rowStyle = [styles.row, isLargeText && styles.stackedRow];
   const content = (
     <>
       <Photo uri={photoUrl} style={styles.photo} />
-      <Row flex={1} isWrapping style={styles.details}>
-        <Column style={isLargeText ? styles.fullWidthText : styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
+      <Column style={!isLargeText && styles.text}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? 3 : 2}>
+          {title}
+        </Text>
+        <Row isWrapping style={styles.details}>
           {subtitle ? (
-            <Text variant="small" color="textMuted">
+            <Text
+              variant="small"
+              color="textMuted"
+              style={isLargeText ? styles.fullWidthSubtitle : styles.subtitle}
+            >
               {subtitle}
             </Text>
           ) : null}
-        </Column>
-        {status}
-      </Row>
+          {status}
+        </Row>
+      </Column>
     </>
   );
   return (
     <Row gap="sm">
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.row}>
+        <Touchable onPress={() => onPress()} style={rowStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       )}
-      {action}
+      {action ? <View style={isLargeText && styles.cornerAction}>{action}</View> : null}
     </Row>
   );
 }
@@ -61,8 +66,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  // Large text needs the row's full width, so it moves under the photo.
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
+  cornerAction: { position: 'absolute', top: spacing.md, right: 0 },
   photo: { width: 60, height: 60, borderRadius: radii.thumbnail },
+  text: { flex: 1, gap: spacing.xs / 2 },
   details: { columnGap: spacing.sm, rowGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
-  fullWidthText: { width: '100%' },
+  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
+  fullWidthSubtitle: { width: '100%' },
 });

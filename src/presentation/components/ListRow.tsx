@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -45,7 +45,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
-      <Column flex={1}>
+      <Column style={styles.text}>
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {label}
         </Text>
@@ -55,20 +55,22 @@ export function ListRow({
           </Text>
         ) : null}
         {isLargeText && valueText}
+        {isLargeText && trailing ? <Row>{trailing}</Row> : null}
       </Column>
       {!isLargeText && valueText}
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
     </>
   );
+  const rowStyle = [styles.row, Boolean(description) && styles.describedRow];
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Touchable
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={[rowStyle, isDisabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  describedRow: { paddingVertical: spacing.md },
+  text: { flex: 1, gap: spacing.xs / 2 },
   value: { maxWidth: '50%' },
   disabled: { opacity: 0.45 },
 });

@@ -7,6 +7,7 @@ import { listPageItems, type PagedQuery } from '../../data/queries/pagination';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { QueryPlaceholder } from './QueryPlaceholder';
@@ -31,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: Props<Item>) {
   const { colors } = useTheme();
+  const { scrollEdge, onScroll } = useScrollEdge();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const items = useMemo(() => listPageItems(data), [data]);
   const canFetchNextPage = hasNextPage && !isFetching && !isError;
@@ -73,27 +75,31 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={item => item.id}
-      ItemSeparatorComponent={RowGap}
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
-      onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={1.5}
-      // New items arrive at the top, where the member should see them.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={useRefreshControl(query.refetch)}
-      contentContainerStyle={StyleSheet.flatten([
-        styles.content,
-        { paddingBottom: useBottomClearance() },
-        contentContainerStyle,
-      ])}
-      {...listProps}
-    />
+    <>
+      {scrollEdge}
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.id}
+        ItemSeparatorComponent={RowGap}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1.5}
+        // New items arrive at the top, where the member should see them.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={useRefreshControl(query.refetch)}
+        contentContainerStyle={StyleSheet.flatten([
+          styles.content,
+          { paddingBottom: useBottomClearance() },
+          contentContainerStyle,
+        ])}
+        onScroll={onScroll}
+        {...listProps}
+      />
+    </>
   );
 }
 

@@ -78,6 +78,7 @@ function ReasonForm({
       </ChipGroup>
       <TextField
         label="Reason"
+        placeholder="Choose one above, or write your own"
         multiline
         value={reason}
         onChangeText={changeReason}

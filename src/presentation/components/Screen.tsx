@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { createStylesHook, shadows, spacing, useTheme } from '../theme';
 import { InvalidFieldsContext } from './Field';
 import { OfflineBanner } from './Offline';
@@ -69,6 +70,7 @@ export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameP
   const [invalidFields] = useState(() => new Set<View>());
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomClearance = useBottomClearance();
+  const { scrollEdge, onScroll } = useScrollEdge();
 
   useEffect(() => {
     if (submitCount === 0) {
@@ -88,8 +90,10 @@ export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameP
 
   return (
     <ScreenFrame {...frameProps}>
+      {scrollEdge}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onScroll={onScroll}
         bottomOffset={(footer ? footerHeight : 0) + spacing.lg}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
@@ -116,7 +120,7 @@ export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameP
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   frame: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: {
@@ -132,5 +136,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: spacing.md,
     backgroundColor: colors.card,
     boxShadow: shadows.footer,
+    // The shadow is invisible on a dark ground.
+    borderTopWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
   },
 }));

@@ -25,6 +25,7 @@ export function Skeleton({ children }: PropsWithChildren) {
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label="Loading"
       style={[styles.skeleton, pulseStyle]}

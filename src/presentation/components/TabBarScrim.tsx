@@ -1,33 +1,21 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTabBarOffset } from '../hooks/useBottomClearance';
 import { sizes, spacing } from '../theme';
+import { VerticalFade } from './VerticalFade';
+
+const STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.2, opacity: 1 },
+];
 
 /** Fades a tab's content into `color` before it passes under the floating tab bar. */
 export function TabBarScrim({ color }: { color: string }) {
-  const gradientId = useId().replace(/\W/g, '');
-  const height = useTabBarOffset() + sizes.tabBar + spacing.md;
-  if (useContext(BottomTabBarHeightContext) === undefined) {
-    return null;
-  }
-  return (
-    <View aria-hidden style={[styles.scrim, { height }]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={color} stopOpacity={0} />
-            <Stop offset={0.25} stopColor={color} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
+  const height = useTabBarOffset() + sizes.tabBar + spacing.lg;
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  return isInTab && <VerticalFade color={color} stops={STOPS} style={[styles.scrim, { height }]} />;
 }
 
-const styles = StyleSheet.create({
-  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ scrim: { position: 'absolute', left: 0, right: 0, bottom: 0 } });

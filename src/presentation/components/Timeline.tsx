@@ -36,13 +36,14 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
             </Column>
             <Row
               flex={1}
-              justify="space-between"
+              align="baseline"
               isWrapping
               style={[styles.text, !isLast && styles.spaced]}
             >
               <Text
                 variant={status === 'upcoming' ? 'body' : 'bodyStrong'}
                 color={status === 'upcoming' ? 'textMuted' : 'text'}
+                style={styles.label}
               >
                 {label}
               </Text>
@@ -59,7 +60,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   marker: {
     width: 22,
     height: 22,
@@ -73,5 +74,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { columnGap: spacing.sm },
+  label: isLargeText ? { width: '100%' } : { flex: 1 },
   spaced: { paddingBottom: 14 },
 }));

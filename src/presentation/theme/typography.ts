@@ -12,6 +12,7 @@ const TEXT_VARIANTS = {
   display: { fontFamily: EXTRA_BOLD, fontSize: 30, lineHeight: 38, maxScale: 1.3 },
   title: { fontFamily: BOLD, fontSize: 22, lineHeight: 28, maxScale: 1.5 },
   heading: { fontFamily: BOLD, fontSize: 17, lineHeight: 24, maxScale: 1.7 },
+  headerTitle: { fontFamily: BOLD, fontSize: 17, lineHeight: 24, maxScale: 1.2 },
   button: { fontFamily: BOLD, fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   input: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22, maxScale: 2 },
   body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22, maxScale: 2 },
@@ -19,7 +20,7 @@ const TEXT_VARIANTS = {
   small: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18, maxScale: 2 },
   label: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18, maxScale: 2 },
   caption: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16, maxScale: 2 },
-  tabLabel: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 15, maxScale: 1.1 },
+  tabLabel: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 15, maxScale: 1 },
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

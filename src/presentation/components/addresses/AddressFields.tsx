@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { AddressValues } from '../../../domain/addresses';
 import { useTheme } from '../../theme';
@@ -39,7 +39,7 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues> }) 
           control={control}
           name="city"
           label="City"
-          autoComplete="postal-address-locality"
+          autoComplete={Platform.select({ android: 'postal-address-locality' })}
           textContentType="addressCity"
           autoCapitalize="words"
           style={!isLargeText && styles.city}

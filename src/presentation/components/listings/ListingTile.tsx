@@ -6,6 +6,7 @@ import { CONDITION_LABELS } from '../../../domain/listings';
 import { formatMoney } from '../../../domain/money';
 import { createStylesHook, radii, sizes, spacing, useTheme } from '../../theme';
 import { Photo } from '../Photo';
+import { Row } from '../Stack';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -50,11 +51,16 @@ export const ListingTile = memo(function ListingTileView({ card, onOpen }: Props
             </View>
           )}
         </View>
-        <Text variant="button" color={unavailableLabel ? 'textMuted' : 'text'} numberOfLines={1}>
-          {price}
-        </Text>
+        <Row gap="sm" justify="space-between">
+          <Text variant="button" color={unavailableLabel ? 'textMuted' : 'text'}>
+            {price}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.size}>
+            {card.size}
+          </Text>
+        </Row>
         <Text variant="small" numberOfLines={lineCount}>
-          {card.size ? `${card.title} · ${card.size}` : card.title}
+          {card.title}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={1}>
           {card.shopName}
@@ -74,5 +80,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   condition: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  size: { flexShrink: 1, paddingRight: spacing.xs },
   saveButton: { position: 'absolute', top: 3, right: 3 },
 }));

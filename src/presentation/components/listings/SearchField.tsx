@@ -7,7 +7,10 @@ import { IconButton } from '../IconButton';
 import { useInputStyles } from '../TextField';
 import { SEARCH_PLACEHOLDER, SearchPill } from './SearchPill';
 
-interface Props extends Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'onSubmitEditing'> {
+interface Props extends Pick<
+  TextInputProps,
+  'aria-label' | 'autoCapitalize' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'
+> {
   value: string;
   onChangeText(text: string): void;
 }

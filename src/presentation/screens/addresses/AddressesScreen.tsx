@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { RowsSkeleton } from '../../components/Skeleton';
+import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -56,7 +57,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
                     icon="map-pin"
                     label={address.label}
                     description={formatAddress(address)}
-                    value={address.isDefault ? 'Default' : undefined}
+                    trailing={address.isDefault && <StatusPill tone="primary" label="Default" />}
                     onPress={() => navigation.navigate('AddressForm', { addressId: address.id })}
                   />
                 ))}

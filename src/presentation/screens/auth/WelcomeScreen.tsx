@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { BenefitList } from './Benefits';
 import { BrandScreen } from './BrandScreen';
 
@@ -12,7 +15,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         New, pre-loved and handmade
       </Text>
       <BenefitList />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.buttons}>
         <Button
           label="Create account"
           onPress={() => navigation.navigate('SignIn', { mode: 'createAccount' })}
@@ -26,3 +29,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     </BrandScreen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.sm } });

@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useClaimQueueQuery } from '../../../data/queries/claims';
-import { useConfig } from '../../../data/queries/config';
 import { RowGroup } from '../../components/Card';
 import { ClaimRow } from '../../components/claims/ClaimRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
+import { SearchField } from '../../components/listings/SearchField';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
-import { TextField } from '../../components/TextField';
 import { useSearchText } from '../../hooks/useSearchText';
 import { spacing } from '../../theme';
 
@@ -33,7 +31,6 @@ const EMPTY_STATES = {
 } as const;
 
 export function ClaimQueueScreen() {
-  const { limits } = useConfig();
   const [status, setStatus] = useState<keyof typeof STATUS_LABELS>('open');
   const { typedText, setTypedText, searchText: reference, applyText } = useSearchText();
   const query = useClaimQueueQuery(reference ? { status, q: reference } : { status });
@@ -42,14 +39,10 @@ export function ClaimQueueScreen() {
     <ScreenFrame header={<Header title="Claims" />} background="grouped">
       <Column gap="md" style={styles.filters}>
         <SegmentedControl options={STATUS_LABELS} value={status} onChange={setStatus} />
-        <TextField
-          label="Order reference"
-          placeholder="For example 4F7K-2M"
-          leading={<Icon name="search" size={18} color="textMuted" />}
+        <SearchField
+          aria-label="Order reference"
+          placeholder="Order reference, like 4F7K-2M"
           autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="search"
-          maxLength={limits.maxSearchLength}
           value={typedText}
           onChangeText={setTypedText}
         />

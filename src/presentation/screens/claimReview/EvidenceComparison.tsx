@@ -6,6 +6,7 @@ import type { ClaimReview } from '../../../domain/claims';
 import { formatConditionAndSize } from '../../../domain/orders';
 import { formatCount } from '../../../domain/text';
 import { Card, Divider } from '../../components/Card';
+import { REASON_WORDING } from '../../components/claims/reasons';
 import { ERASED_STATEMENT_TEXT } from '../../components/claims/StatementCard';
 import { Photo } from '../../components/Photo';
 import { Column, Row } from '../../components/Stack';
@@ -20,7 +21,7 @@ interface SideProps {
   text: string | null;
   /** Shown when `text` is empty. */
   emptyText: string;
-  details?: string;
+  details: string;
 }
 
 function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps) {
@@ -41,7 +42,7 @@ function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps)
           <StatusPill tone="overlay" icon="zoom-in" label={photoCount} />
         </View>
       </Touchable>
-      {details ? <Text variant="label">{details}</Text> : null}
+      <Text variant="label">{details}</Text>
       <Text selectable variant="small" color={text ? 'text' : 'textMuted'}>
         {text ? `“${text}”` : emptyText}
       </Text>
@@ -75,6 +76,7 @@ export function EvidenceComparison({ review }: { review: ClaimReview }) {
         <EvidenceSide
           title="Buyer’s report"
           photoUrls={review.photoUrls}
+          details={REASON_WORDING[review.reason].label}
           text={review.text}
           emptyText={ERASED_STATEMENT_TEXT}
         />

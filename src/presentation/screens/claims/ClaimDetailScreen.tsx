@@ -9,6 +9,7 @@ import { Card, RowGroup } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -68,6 +69,18 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
               <Text selectable>{claim.rejectReason}</Text>
             </Card>
           ) : null}
+          <RowGroup>
+            {' '}
+            <ItemRow
+              photoUrl={claim.order.thumbnailUrl}
+              title={claim.order.title}
+              subtitle={`Order ${claim.order.referenceCode}`}
+              action={<Icon name="chevron-right" size={18} color="textMuted" />}
+              onPress={() =>
+                navigation.navigate('OrderDetail', { orderId: claim.orderId }, { pop: true })
+              }
+            />
+          </RowGroup>
           {claim.role === 'seller' && <Statements claim={claim} />}
           <Card>
             <Timeline steps={listClaimSteps(claim)} />
@@ -75,14 +88,6 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
           <ClaimAmounts claim={claim} />
           {claim.role === 'buyer' && <Statements claim={claim} />}
           <RowGroup>
-            <ItemRow
-              photoUrl={claim.order.thumbnailUrl}
-              title={claim.order.title}
-              subtitle={`Order ${claim.order.referenceCode}`}
-              onPress={() =>
-                navigation.navigate('OrderDetail', { orderId: claim.orderId }, { pop: true })
-              }
-            />
             <BuyerProtectionRow />
             <ListRow
               icon="life-buoy"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ListingCard } from '../../../data/queries/cardLists';
 import type { Listing } from '../../../data/queries/listings';
-import { CONDITION_LABELS } from '../../../domain/listings';
+import { CONDITION_LABELS, formatSize } from '../../../domain/listings';
 import { formatMoney } from '../../../domain/money';
 import { BrandGradient } from '../../components/BrandGradient';
 import { Card } from '../../components/Card';
@@ -47,7 +47,7 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
           icon={listing.condition === 'new' ? 'tag' : 'repeat'}
           label={CONDITION_LABELS[listing.condition]}
         />
-        {listing.size ? <Attribute icon="ruler" label={`Size ${listing.size}`} /> : null}
+        {listing.size ? <Attribute icon="ruler" label={formatSize(listing.size)} /> : null}
         {'city' in listing && listing.city ? (
           <Attribute icon="map-pin" label={listing.city} />
         ) : null}

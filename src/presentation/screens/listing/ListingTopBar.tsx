@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { ListingCard } from '../../../data/queries/cardLists';
 import type { Listing } from '../../../data/queries/listings';
@@ -11,9 +10,15 @@ import { SaveButton } from '../../components/listings/SaveButton';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { VerticalFade } from '../../components/VerticalFade';
 import { createStylesHook, spacing, useTheme } from '../../theme';
 
 const SOLID_BAR_SCROLL_OFFSET = 180;
+// Keeps the status bar legible on a photo of any color.
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 0.75 },
+  { offset: 1, opacity: 0 },
+];
 
 interface Props {
   listing: Listing | ListingCard;
@@ -21,29 +26,11 @@ interface Props {
   topInset: number;
 }
 
-/** Keeps the status bar legible on a photo of any color. */
-function StatusBarScrim() {
-  const { background } = useTheme().colors;
-  const gradientId = useId().replace(/\W/g, '');
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, useStyles().scrim]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={background} stopOpacity={0.75} />
-            <Stop offset={1} stopColor={background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
-
 /** Buttons that float on the photo, and gain a solid bar as the photo scrolls away. */
 export function ListingTopBar({ listing, scrollOffset, topInset }: Props) {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(scrollOffset.get() > SOLID_BAR_SCROLL_OFFSET ? 1 : 0, { duration: 160 }),
@@ -52,11 +39,17 @@ export function ListingTopBar({ listing, scrollOffset, topInset }: Props) {
   const isOwner = isLoaded && listing.isOwner;
   return (
     <Row gap="sm" style={[styles.bar, { paddingTop: topInset + spacing.xs }]}>
-      {topInset > 0 && <StatusBarScrim />}
+      {topInset > 0 && (
+        <VerticalFade
+          color={colors.background}
+          stops={SCRIM_STOPS}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton icon="chevron-left" label="Back" variant="floating" onPress={navigation.goBack} />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="headerTitle" numberOfLines={1}>
           {listing.title}
         </Text>
       </Animated.View>
@@ -90,7 +83,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  scrim: { pointerEvents: 'none' },
   background: { backgroundColor: colors.card, pointerEvents: 'none' },
   title: { flex: 1, paddingLeft: spacing.xs, pointerEvents: 'none' },
 }));

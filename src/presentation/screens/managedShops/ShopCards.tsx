@@ -98,6 +98,7 @@ function DecisionButtons({ shop }: Props) {
 
   return (
     <>
+      <OfflineHint />
       <Row gap="sm" isWrapping>
         <Button
           label="Decline"
@@ -118,7 +119,6 @@ function DecisionButtons({ shop }: Props) {
           style={styles.button}
         />
       </Row>
-      <OfflineHint />
       <ReasonSheet
         isOpen={isDeclining}
         onClose={() => setIsDeclining(false)}

@@ -9,6 +9,7 @@ import { MessageBubble } from '../../components/messages/MessageBubble';
 import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Column, Row } from '../../components/Stack';
+import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
 import { spacing, useTheme } from '../../theme';
 
@@ -92,7 +93,19 @@ export function MessageList({ ref, messages, historyQuery, counterpartName, chil
       keyExtractor={row => row.message.id}
       renderItem={({ item }) => <ConfirmedMessageRow {...item} counterpartName={counterpartName} />}
       ListHeaderComponent={<View>{children}</View>}
-      ListFooterComponent={<HistoryStart query={historyQuery} />}
+      ListFooterComponent={
+        <>
+          {messages.length === 0 && (
+            <StatusHero
+              icon="message-circle"
+              iconSize={64}
+              title="Say hello"
+              message={`This is the start of your conversation with ${counterpartName}.`}
+            />
+          )}
+          <HistoryStart query={historyQuery} />
+        </>
+      }
       initialNumToRender={20}
       onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={0.5}

@@ -8,6 +8,7 @@ import { Header } from '../../components/Header';
 import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
 import { Conversation } from './Conversation';
 import { VerificationPrompt } from './VerificationPrompt';
@@ -15,7 +16,11 @@ import { VerificationPrompt } from './VerificationPrompt';
 const LOADING_PROPS = {
   title: 'Messages',
   background: 'plain',
-  skeleton: <MessagesSkeleton />,
+  skeleton: (
+    <Column flex={1} justify="flex-end">
+      <MessagesSkeleton />
+    </Column>
+  ),
 } as const;
 
 function ThreadById({ threadId }: { threadId: string }) {

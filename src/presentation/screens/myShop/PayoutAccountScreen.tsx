@@ -57,13 +57,13 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
   const footer = (
     <>
       <ErrorNotice error={formError} />
+      <OfflineHint />
       <Button
         label={lastFour ? 'Replace account' : 'Save account'}
         isBusy={isSubmitting}
         isDisabled={!isOnline}
         onPress={form.handleSubmit(saveAccount)}
       />
-      <OfflineHint />
     </>
   );
   return (

@@ -40,6 +40,7 @@ function PriceProposal({ item }: { item: InventoryItem }) {
         subtitle={`${change}\nYou receive ${net}`}
         onPress={() => navigation.navigate('ListingDetail', { listingId: item.id })}
       />
+      <OfflineHint />
       <Row gap="sm" isWrapping>
         <Button
           label="Decline"
@@ -61,7 +62,6 @@ function PriceProposal({ item }: { item: InventoryItem }) {
           style={styles.button}
         />
       </Row>
-      <OfflineHint />
     </Column>
   );
 }

@@ -10,7 +10,6 @@ import { DetailRow } from '../../components/DetailRow';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { TrackingDetails } from '../../components/TrackingDetails';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -77,11 +76,7 @@ export function AmountsSection({ order }: Props) {
   return (
     <Card>
       {order.role === 'buyer' ? <BuyerAmounts {...order} /> : <SellerAmounts order={order} />}
-      {order.paymentMethodLabel && (
-        <Text variant="small" color="textMuted">
-          Paid with: {order.paymentMethodLabel}
-        </Text>
-      )}
+      {order.paymentMethodLabel && <DetailRow label="Paid with" value={order.paymentMethodLabel} />}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   }
 
   return (
-    <View style={styles.screen}>
+    <View testID="photo-viewer" style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <Carousel
         ref={carouselRef}

@@ -44,14 +44,24 @@ export function AccountHeader() {
         <Card>
           <Text variant="heading">Get verified</Text>
           <Text color="textMuted">It takes a selfie and your ID. Then you can buy and sell.</Text>
-          <Button label="Start verification" size="compact" onPress={openVerification} />
+          <Button
+            label="Start verification"
+            size="compact"
+            onPress={openVerification}
+            style={styles.button}
+          />
         </Card>
       )}
       {verification === 'rejected' && (
         <Card>
           <Text variant="heading">We couldn’t verify you</Text>
           <Text color="textMuted">{rejectReason}</Text>
-          <Button label="Try again" size="compact" onPress={openVerification} />
+          <Button
+            label="Try again"
+            size="compact"
+            onPress={openVerification}
+            style={styles.button}
+          />
         </Card>
       )}
     </>
@@ -60,5 +70,6 @@ export function AccountHeader() {
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  button: { marginTop: spacing.xs },
   name: { maxWidth: '100%' },
 });

@@ -21,9 +21,16 @@ import { ShortcutTile } from './ShortcutTile';
 import { StaffAreaRow } from './StaffAreaRow';
 
 function summarizeShop({ listingCounts, priceProposalCount }: Schemas['MyShopResponse']): string {
-  return priceProposalCount > 0
-    ? `${formatCount(priceProposalCount, 'price')} to confirm`
-    : `${listingCounts.active.toLocaleString()} active`;
+  if (priceProposalCount > 0) {
+    return `${formatCount(priceProposalCount, 'price')} to confirm`;
+  }
+  return listingCounts.active > 0
+    ? `${listingCounts.active.toLocaleString()} active`
+    : 'Nothing on sale';
+}
+
+function summarizeSavedItems(savedCount: number): string {
+  return savedCount > 0 ? formatCount(savedCount, 'item') : 'Nothing yet';
 }
 
 export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
@@ -57,7 +64,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ShortcutTile
           icon="heart"
           label="Saved"
-          summary={savedCount === undefined ? undefined : formatCount(savedCount, 'item')}
+          summary={savedCount === undefined ? undefined : summarizeSavedItems(savedCount)}
           onPress={() => navigation.navigate('Saved')}
         />
       </TileLayout>

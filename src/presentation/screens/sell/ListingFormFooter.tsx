@@ -69,13 +69,13 @@ export function ListingFormFooter({ mode, draftKey, error, isBusy, onSubmit, ...
           </Row>
         )}
       </Row>
+      <OfflineHint />
       <Button
         label={mode === 'create' ? createLabel : 'Save changes'}
         isBusy={isBusy}
         isDisabled={!isOnline}
         onPress={onSubmit}
       />
-      <OfflineHint />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { useListings, usePublicShopQuery } from '../../../data/queries/listings';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { ListingGrid } from '../../components/listings/ListingGrid';
+import { ListingGrid, TileSkeleton } from '../../components/listings/ListingGrid';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
 import { ShopSummary } from './ShopSummary';
@@ -18,6 +18,13 @@ function ShopSkeleton() {
         <SkeletonBlock width="50%" height={20} />
       </Row>
       <SkeletonBlock height={62} radius={radii.card} />
+      <Row gap="md">
+        {[0, 1].map(index => (
+          <Column key={index} flex={1}>
+            <TileSkeleton />
+          </Column>
+        ))}
+      </Row>
     </Skeleton>
   );
 }

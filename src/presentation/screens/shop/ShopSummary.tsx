@@ -32,7 +32,7 @@ export function ShopSummary({ shop }: { shop: Schemas['PublicShopResponse'] }) {
             {shop.name}
           </Text>
           {shop.isVerified && (
-            <StatusPill tone="primary" icon="badge-check" label="Verified member" />
+            <StatusPill tone="success" icon="badge-check" label="Verified member" />
           )}
         </Column>
       </Row>

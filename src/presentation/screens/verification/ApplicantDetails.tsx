@@ -71,7 +71,7 @@ export function ApplicantDetails({ request }: { request: Schemas['VerificationRe
 const styles = StyleSheet.create({
   photoButton: {
     flex: 1,
-    aspectRatio: 3 / 4,
+    aspectRatio: 5 / 6,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     padding: spacing.sm,

@@ -98,7 +98,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
       <Row gap="md">
         <Button
           label="Reject"
-          variant="dangerSecondary"
+          variant="secondary"
           isDisabled={!isOnline || decision.isPending}
           onPress={() => setIsRejecting(true)}
           style={styles.button}
