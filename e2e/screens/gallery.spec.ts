@@ -5,7 +5,7 @@ import { test } from './test';
 const OUTPUT_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY
   ? 'build/screenshots/gallery'
   : 'docs/images';
-const IMAGE_OPTIONS = { type: 'jpeg', quality: 68 };
+const IMAGE_OPTIONS = { type: 'jpeg', quality: 82 };
 
 /** The scenes of each image, from left to right. */
 const IMAGES = {
@@ -42,6 +42,7 @@ test.use({ deviceScaleFactor: 2 });
 
 for (const [imageName, entries] of Object.entries(IMAGES)) {
   test(`gallery ${imageName}`, async ({ openScene, page }) => {
+    test.slow();
     const imageTags = [];
     for (const entry of entries) {
       const [sceneName, colorScheme = 'light'] = entry.split(':');

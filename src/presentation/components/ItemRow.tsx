@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../theme';
+import { Icon } from './Icon';
 import { Photo } from './Photo';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -15,11 +16,12 @@ interface Props {
   status?: ReactNode;
   /** A control beside the row, outside its pressable area. */
   action?: ReactNode;
+  hasChevron?: boolean;
   onPress?(): void;
 }
 
 /** A listing, order or claim as a row with its thumbnail. Put it in a `RowGroup`. */
-export function ItemRow({ photoUrl, title, subtitle, status, action, onPress }: Props) {
+export function ItemRow({ photoUrl, title, subtitle, status, action, hasChevron, onPress }: Props) {
   const { isLargeText } = useTheme();
   const rowStyle = [styles.row, isLargeText && styles.stackedRow];
   const content = (
@@ -42,6 +44,7 @@ export function ItemRow({ photoUrl, title, subtitle, status, action, onPress }: 
           {status}
         </Row>
       </Column>
+      {hasChevron && !isLargeText && <Icon name="chevron-right" size={18} color="textMuted" />}
     </>
   );
   return (

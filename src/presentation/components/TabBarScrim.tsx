@@ -8,12 +8,12 @@ import { VerticalFade } from './VerticalFade';
 
 const STOPS = [
   { offset: 0, opacity: 0 },
-  { offset: 0.2, opacity: 1 },
+  { offset: 0.15, opacity: 1 },
 ];
 
 /** Fades a tab's content into `color` before it passes under the floating tab bar. */
 export function TabBarScrim({ color }: { color: string }) {
-  const height = useTabBarOffset() + sizes.tabBar + spacing.lg;
+  const height = useTabBarOffset() + sizes.tabBar + spacing.sm;
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   return isInTab && <VerticalFade color={color} stops={STOPS} style={[styles.scrim, { height }]} />;
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListingCard } from '../../../data/queries/cardLists';
-import { CONDITION_LABELS } from '../../../domain/listings';
+import { CONDITION_LABELS, formatSize } from '../../../domain/listings';
 import { formatMoney } from '../../../domain/money';
 import { createStylesHook, radii, sizes, spacing, useTheme } from '../../theme';
 import { Photo } from '../Photo';
@@ -51,12 +51,12 @@ export const ListingTile = memo(function ListingTileView({ card, onOpen }: Props
             </View>
           )}
         </View>
-        <Row gap="sm" justify="space-between">
+        <Row gap="sm" align="baseline">
           <Text variant="button" color={unavailableLabel ? 'textMuted' : 'text'}>
             {price}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.size}>
-            {card.size}
+          <Text variant="small" color="textMuted" numberOfLines={1} style={styles.size}>
+            {card.size && formatSize(card.size)}
           </Text>
         </Row>
         <Text variant="small" numberOfLines={lineCount}>
@@ -80,6 +80,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   condition: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
-  size: { flexShrink: 1, paddingRight: spacing.xs },
+  size: { flexShrink: 1 },
   saveButton: { position: 'absolute', top: 3, right: 3 },
 }));

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorCode } from '../../../data/api/ApiError';
 import { useIsOnline } from '../../../data/api/connection';
@@ -13,15 +14,17 @@ import { Card, RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
 import { PaymentSheet } from '../../components/payment/PaymentSheet';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { CheckoutItem } from './CheckoutItem';
 import { useCheckout } from './useCheckout';
-
-const ADDRESS_PRIVACY_NOTE = 'The seller never sees your address.';
 
 interface Props extends Pick<ScreenProps<'Checkout'>, 'navigation'> {
   listing: Schemas['ListingResponse'];
@@ -96,11 +99,15 @@ export function CheckoutForm({ listing, navigation }: Props) {
         <ListRow
           icon="map-pin"
           label={address ? `Deliver to ${address.label}` : 'Add a delivery address'}
-          description={
-            address ? `${formatAddress(address)}\n${ADDRESS_PRIVACY_NOTE}` : ADDRESS_PRIVACY_NOTE
-          }
+          description={address && formatAddress(address)}
           onPress={() => setOpenSheet('address')}
         />
+        <Row gap="md" style={styles.privacyNote}>
+          <Icon name="eye-off" color="textMuted" />
+          <Text variant="small" color="textMuted" style={styles.privacyText}>
+            The seller never sees your address.
+          </Text>
+        </Row>
       </RowGroup>
       <Card>
         <BuyerAmounts {...amounts} />
@@ -141,3 +148,8 @@ export function CheckoutForm({ listing, navigation }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  privacyNote: { paddingVertical: spacing.md },
+  privacyText: { flex: 1 },
+});

@@ -9,7 +9,6 @@ import { Card, RowGroup } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -75,7 +74,7 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
               photoUrl={claim.order.thumbnailUrl}
               title={claim.order.title}
               subtitle={`Order ${claim.order.referenceCode}`}
-              action={<Icon name="chevron-right" size={18} color="textMuted" />}
+              hasChevron
               onPress={() =>
                 navigation.navigate('OrderDetail', { orderId: claim.orderId }, { pop: true })
               }

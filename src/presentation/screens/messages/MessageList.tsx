@@ -100,7 +100,7 @@ export function MessageList({ ref, messages, historyQuery, counterpartName, chil
               icon="message-circle"
               iconSize={64}
               title="Say hello"
-              message={`This is the start of your conversation with ${counterpartName}.`}
+              message="Messages about this item appear here."
             />
           )}
           <HistoryStart query={historyQuery} />

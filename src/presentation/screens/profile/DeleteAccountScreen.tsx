@@ -11,7 +11,6 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
@@ -48,7 +47,7 @@ function BlockerRow({ blocker }: { blocker: Schemas['DeletionBlocker'] }) {
       photoUrl={blocker.thumbnailUrl}
       title={blocker.title}
       subtitle={BLOCKER_EXPLANATIONS[blocker.type]}
-      status={<Icon name="chevron-right" size={18} color="textMuted" />}
+      hasChevron
       onPress={openResolution}
     />
   );
