@@ -6,7 +6,7 @@ from sorella.context import Context
 from sorella.orders.models import CancellationReason, Order, OrderAlertType, OrderState
 from sorella.orders.notifications import notify_cancellation, notify_refund
 from sorella.orders.operations import FAILURE_COUNT_FOR_ALERT, RefundOperation
-from sorella.orders.stock import release_reservation, restore_stock
+from sorella.orders.stock import lock_listing, release_reservation, restore_stock
 from sorella.orders.transitions import OrderEvent, apply_event
 from sorella.payments.gateway import Transfer
 from sorella.payments.models import OperationType, PaymentAttempt
@@ -22,6 +22,9 @@ CANCELLATION_EVENTS = {
 
 def cancel_order(context: Context, order: Order, reason: CancellationReason) -> None:
     """Cancel the locked `order`. The worker sends the refund and withdraws the booking."""
+    # Writing the state takes a shared foreign-key lock on the listing. Two cancellations that
+    # both held it would deadlock when they restore stock.
+    lock_listing(context, order.listing_id)
     previous_state = order.state
     apply_event(context, order, CANCELLATION_EVENTS[reason])
     order.cancellation_reason = reason

@@ -132,3 +132,16 @@ def test_worker_retries_booking_for_two_hours(
     advance_clock(minutes=5)
 
     assert (order.tracking_no is not None) == is_booked
+
+
+def test_decline_locks_the_listing_before_writing_the_order(
+    connect, seller, paid_order, statements
+):
+    """In the other order, two declines for one listing deadlock."""
+    client = connect(seller)
+    statements.clear()
+
+    client.post(f"/orders/{paid_order.id}/decline")
+
+    first_write = next(i for i, sql in enumerate(statements) if sql.startswith("UPDATE orders"))
+    assert any("FROM listings" in sql and "FOR UPDATE" in sql for sql in statements[:first_write])
