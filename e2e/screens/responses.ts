@@ -49,3 +49,8 @@ export async function returnListingWithTitle(route) {
   const { items } = await fetchJson(`${request.url()}?q=${request.postDataJSON().title}`);
   return route.fulfill({ status: 201, json: await fetchJson(`${request.url()}/${items[0].id}`) });
 }
+
+/** Answers a write with the unchanged resource. */
+export async function discardWrite(route) {
+  await route.fulfill({ response: await route.fetch({ method: 'GET', postData: '' }) });
+}

@@ -1,5 +1,5 @@
 import { findListing } from '../lookups';
-import { returnListingWithTitle } from '../responses';
+import { discardWrite, returnListingWithTitle } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
 import {
   choosePhotos,
@@ -41,6 +41,7 @@ export const SELLING_SCENES: Scenes = {
   'sell-edit': { ...emptyForm, params: findListing('Navy floral sundress'), isMain: true },
   'sell-published': addResponses(addSteps(filledForm, pressButton('Publish')), {
     '/listings': returnListingWithTitle,
+    '/listings/:id': discardWrite,
   }),
   'my-shop': { ...myShop, isMain: true },
   'my-shop-empty': { ...myShop, member: 'newcomer' },
