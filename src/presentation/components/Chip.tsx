@@ -67,7 +67,7 @@ export function ChipGroup({ children }: PropsWithChildren) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   target: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
@@ -84,7 +84,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: isDark ? colors.surface : colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   label: { flexShrink: 1 },

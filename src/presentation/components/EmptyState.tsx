@@ -1,10 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../data/api/ApiError';
 import { useIsOnline } from '../../data/api/connection';
-import { spacing } from '../theme';
+import { createStylesHook, spacing } from '../theme';
 import { Button } from './Button';
 import { Column } from './Stack';
 import { StatusHero, type StatusHeroProps } from './StatusHero';
@@ -16,6 +15,7 @@ interface Props extends StatusHeroProps {
 }
 
 export function EmptyState({ illustration, action, ...heroProps }: Props) {
+  const styles = useStyles();
   return (
     <Column gap="md" align="center" style={styles.state}>
       {illustration}
@@ -61,7 +61,12 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
   );
 }
 
-const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: 80, paddingBottom: spacing.xxl },
+const useStyles = createStylesHook(({ isLargeText }) => ({
+  state: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: isLargeText ? spacing.lg : 80,
+    paddingBottom: spacing.xxl,
+  },
   button: { paddingHorizontal: spacing.xxl },
-});
+}));

@@ -8,8 +8,8 @@ export function OfflineBanner() {
   const styles = useStyles();
   return useIsOnline() ? null : (
     <Row role="status" aria-live="polite" gap="sm" justify="center" style={styles.banner}>
-      <Icon name="wifi-off" size={16} color="background" />
-      <Text variant="label" color="background">
+      <Icon name="wifi-off" size={16} color="onBrand" />
+      <Text variant="label" color="onBrand">
         Offline
       </Text>
     </Row>
@@ -25,6 +25,6 @@ export function OfflineHint() {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  banner: { paddingVertical: 7, backgroundColor: colors.text },
+const useStyles = createStylesHook(({ colors, isDark }) => ({
+  banner: { paddingVertical: 7, backgroundColor: isDark ? colors.border : colors.text },
 }));

@@ -3,7 +3,6 @@ import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 import type { usePaymentMethodQuery } from '../../../data/queries/orders';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
-import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { useShowToast } from '../Toast';
 import { sizes, spacing, useTheme } from '../../theme';
@@ -15,7 +14,7 @@ interface Props {
 
 /** The card on file. It is changed on the provider's own page, so its number never reaches us. */
 export function PaymentMethodRow({ query, isDisabled }: Props) {
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
   const showToast = useShowToast();
   const method = query.data;
 
@@ -32,24 +31,15 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
           label={method.label ?? 'No payment method yet'}
           description={method.label ? undefined : 'Add one to pay.'}
           trailing={
-            isLargeText ? (
-              <IconButton
-                icon={method.label ? 'pencil' : 'plus'}
-                label={`${actionLabel} payment method`}
-                isDisabled={isDisabled}
-                onPress={() => openProviderPage(method.managementUrl)}
-              />
-            ) : (
-              <Button
-                label={actionLabel}
-                accessibilityLabel={`${actionLabel} payment method`}
-                variant="text"
-                size="compact"
-                isDisabled={isDisabled}
-                onPress={() => openProviderPage(method.managementUrl)}
-                style={styles.action}
-              />
-            )
+            <Button
+              label={actionLabel}
+              accessibilityLabel={`${actionLabel} payment method`}
+              variant="text"
+              size="compact"
+              isDisabled={isDisabled}
+              onPress={() => openProviderPage(method.managementUrl)}
+              style={styles.action}
+            />
           }
         />
       );
@@ -80,6 +70,6 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-  action: { marginRight: -spacing.md, paddingHorizontal: spacing.md },
+  action: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
   spinner: { height: sizes.touchTarget },
 });

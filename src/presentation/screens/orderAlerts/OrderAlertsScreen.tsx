@@ -43,7 +43,7 @@ export function OrderAlertsScreen({ navigation }: ScreenProps<'OrderAlerts'>) {
             tone="success"
             title="No order alerts"
             message="Stuck pickups, deliveries, refunds and payouts appear here, oldest first."
-            action={{ label: 'Back to the staff area', onPress: navigation.goBack }}
+            action={{ label: 'Back to Staff', onPress: navigation.goBack }}
           />
         }
         renderItem={({ item: alert }) => (
