@@ -4,12 +4,13 @@ import enum
 from collections.abc import Callable
 from copy import deepcopy
 from functools import wraps
-from typing import Any, cast, get_type_hints
+from typing import Any, NoReturn, cast, get_type_hints
 
-from flask import Request, Response, current_app, g, request
+from flask import Response, current_app, g, request
 from pydantic import BaseModel, ValidationError
 from spectree import Response as ResponseSpec
 from spectree import SpecTree
+from spectree.model_adapter.pydantic_adapter import PydanticModelAdapter
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from sorella.accounts.models import User
@@ -30,9 +31,10 @@ class Access(enum.Enum):
     STAFF = enum.auto()
 
 
-def raise_validation_error(_request: Request, _response: object, error: object, *_: object) -> None:
-    if isinstance(error, ValidationError):
-        raise convert_validation_error(error)
+class RefusingModelAdapter(PydanticModelAdapter):
+    def validation_errors(self, err: ValidationError) -> NoReturn:
+        """Raise the refusal. Spectree would serialize the invalid input, which can be a file."""
+        raise convert_validation_error(err)
 
 
 api_spec = SpecTree(
@@ -40,7 +42,7 @@ api_spec = SpecTree(
     title="Sorella API",
     version="1.0.0",
     mode="strict",
-    before=raise_validation_error,
+    model_adapter=RefusingModelAdapter(),
     validation_error_model=ErrorResponse,
     naming_strategy=lambda model: model.__name__,
     nested_naming_strategy=lambda _parent, child: child,

@@ -36,6 +36,24 @@ def test_upload_with_json_body_returns_415(connect, seller):
     assert connect(seller).post("/media", {"file": "text"}).status_code == 415
 
 
+def test_upload_under_another_field_name_returns_422(connect, seller):
+    data = {"photo": (BytesIO(create_jpeg()), "photo.jpg")}
+
+    assert connect(seller).post("/media", data=data).json["fields"].keys() == {"file"}
+
+
+def test_upload_with_an_unnamed_field_returns_422(connect, seller):
+    parts = [
+        f"--b\r\nContent-Disposition: form-data{name}\r\n\r\n1\r\n" for name in ("", "; name=a")
+    ]
+
+    response = connect(seller).post(
+        "/media", data="".join(parts) + "--b--", content_type="multipart/form-data; boundary=b"
+    )
+
+    assert response.status_code == 422
+
+
 def test_listing_photo_is_public_and_cacheable(context, connect, seller):
     listing = create_listing(context, seller)
 
