@@ -19,8 +19,9 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
   disputed: 'Problem reported',
 };
 
-/** Formats as in "Thu, 10:00–12:00". */
-export function formatPickupWindow({ startsAt, endsAt }: Schemas['PickupWindow']): string {
+/** Formats an ISO 8601 interval as in "Thu, 10:00–12:00". */
+export function formatPickupWindow(interval: string): string {
+  const [startsAt, endsAt] = interval.split('/');
   // No-break spaces keep each time on one line.
   const hours = `${formatTime(startsAt)}–${formatTime(endsAt)}`.replace(/\s/g, '\u00a0');
   return `${formatDay(startsAt)}, ${hours}`;

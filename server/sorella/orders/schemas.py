@@ -52,9 +52,7 @@ class OrderListQuery(PageQuery):
     shop_id: ResourceId | None = None
 
 
-class PickupWindow(ApiModel):
-    starts_at: datetime
-    ends_at: datetime
+PickupWindow = Annotated[str, Field(description="An ISO 8601 interval in UTC: `start/end`.")]
 
 
 class OrderRefund(ApiModel):

@@ -38,7 +38,7 @@ def list_allowed_actions(order: Order, role: OrderRole, now: datetime) -> list[O
 def build_pickup_window(order: Order) -> PickupWindow | None:
     if order.pickup_starts_at is None or order.pickup_ends_at is None:
         return None
-    return PickupWindow(starts_at=order.pickup_starts_at, ends_at=order.pickup_ends_at)
+    return f"{order.pickup_starts_at.isoformat()}/{order.pickup_ends_at.isoformat()}"
 
 
 def build_refund(order: Order) -> OrderRefund | None:

@@ -16,7 +16,8 @@ def test_acceptance_shows_booking_to_both_members(connect, buyer, seller, paid_o
 
     purchase = connect(buyer).get(f"/orders/{paid_order.id}").json
     assert sale["trackingNo"].startswith("SR ")
-    assert sale["pickupWindow"]["startsAt"] < sale["pickupWindow"]["endsAt"]
+    starts_at, ends_at = sale["pickupWindow"].split("/")
+    assert starts_at < ends_at
     assert purchase["trackingNo"] == sale["trackingNo"]
     assert purchase["pickupWindow"] == sale["pickupWindow"]
 

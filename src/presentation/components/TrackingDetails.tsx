@@ -1,5 +1,4 @@
 import { formatPickupWindow } from '../../domain/orders';
-import type { Schemas } from '../../types/api';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -22,7 +21,7 @@ function TrackingRow({ icon, label, value }: { icon: IconName; label: string; va
 
 interface Props {
   trackingNo: string;
-  pickupWindow: Schemas['PickupWindow'];
+  pickupWindow: string;
 }
 
 /** A courier booking. Put it in a `Card`. */
