@@ -19,8 +19,8 @@ const shops = createStaffScene('ManagedShops');
 const reports = createStaffScene('ReportQueue');
 const listingSearch = createStaffScene('StaffListingSearch');
 
-function createRefundScene(refundStatus, expectedText): Scene {
-  const responses = { '/staff/claims/:id': overrideFields({ refundStatus }) };
+function createRefundScene(refundStatus, expectedText, staffOptions = {}): Scene {
+  const responses = { '/staff/claims/:id': overrideFields({ refundStatus, ...staffOptions }) };
   return addResponses(unconfirmedReview, responses, expectedText);
 }
 
@@ -44,10 +44,17 @@ export const STAFF_SCENES: Scenes = {
   'review-no-reply': createReviewScene('Rust floral sundress'),
   'review-refund-sheet': addSteps(review, pressButton(/^Refund ·/)),
   'review-reject-sheet': addSteps(review, pressButton(/^Reject$/)),
-  'review-refund-in-progress': createRefundScene('in_progress', 'Refund in progress'),
+  'review-refund-in-progress': createRefundScene('in_progress', 'Refund in progress', {
+    allowedActions: [],
+    refundBlocker: 'refund_in_progress',
+    rejectBlocker: 'refund_in_progress',
+  }),
   'review-refund-unconfirmed': { ...unconfirmedReview, expectedText: 'Refund not confirmed' },
   'review-refund-overdue': createRefundScene('overdue', 'over a day'),
-  'review-refund-not-sent': createRefundScene('not_applied', 'Refund not sent'),
+  'review-refund-not-sent': createRefundScene('not_applied', 'Refund not sent', {
+    allowedActions: ['refund', 'reject'],
+    rejectBlocker: null,
+  }),
   'review-refund-refused': createReviewScene('Desert Dusk palette'),
   'review-refunded': createReviewScene('Plum pleated skirt'),
   'review-rejected': createReviewScene('Oatmeal cable cardigan'),

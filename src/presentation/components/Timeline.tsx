@@ -60,7 +60,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText }) => ({
+const useStyles = createStylesHook(({ colors, isDark, isLargeText }) => ({
   marker: {
     width: 22,
     height: 22,
@@ -69,7 +69,11 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  upcoming: { borderWidth: 2, borderColor: colors.border, backgroundColor: colors.card },
+  upcoming: {
+    borderWidth: 2,
+    borderColor: isDark ? colors.controlBorder : colors.border,
+    backgroundColor: colors.card,
+  },
   stopped: { backgroundColor: colors.textMuted },
   dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },

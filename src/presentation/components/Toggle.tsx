@@ -22,7 +22,7 @@ export function Toggle({ label, isOn, onChange, isDisabled }: Props) {
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, isOn && styles.activeThumb]} />
       </View>
     </Touchable>
   );
@@ -33,5 +33,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   disabled: { opacity: 0.45 },
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.controlBorder },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
+  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.onBrand },
+  activeThumb: { backgroundColor: colors.onPrimary },
 }));
