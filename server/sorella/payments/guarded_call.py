@@ -69,19 +69,20 @@ def execute_payment(
             return PaymentOutcome(blocking_status)
 
     request = operation.prepare_request(context)
-    attempt = PaymentAttempt(
-        operation_type=operation.operation_type,
-        idempotency_key=operation.idempotency_key,
-        subject_id=operation.subject_id,
-        amount_minor=request.amount_minor,
-        status=AttemptStatus.PENDING,
-        actor_id=actor_id,
-        created_at=now,
-        reconcile_at=now + PENDING_TIMEOUT,
-    )
     needs_lookup = AttemptStatus.UNKNOWN in statuses
     # Admission comes before the commit, so that a refused caller leaves no attempt behind.
     with context.services.gateway_bulkhead.admit_caller():
+        admitted_at = context.get_time()
+        attempt = PaymentAttempt(
+            operation_type=operation.operation_type,
+            idempotency_key=operation.idempotency_key,
+            subject_id=operation.subject_id,
+            amount_minor=request.amount_minor,
+            status=AttemptStatus.PENDING,
+            actor_id=actor_id,
+            created_at=admitted_at,
+            reconcile_at=admitted_at + PENDING_TIMEOUT,
+        )
         session.add(attempt)
         session.commit()
         response = call_gateway(
