@@ -1,1 +1,7 @@
-module.exports = { arrowParens: 'avoid', printWidth: 100, singleQuote: true, trailingComma: 'all' };
+module.exports = {
+  arrowParens: 'avoid',
+  printWidth: 100,
+  proseWrap: 'never',
+  singleQuote: true,
+  trailingComma: 'all',
+};
