@@ -75,5 +75,5 @@ def generate_catalogue(listing_count: int, seed: int) -> Iterator[CatalogueItem]
 
 
 def read_catalogue(path: Path) -> Iterator[CatalogueItem]:
-    with path.open(encoding="utf-8") as lines:
-        yield from map(CatalogueItem.model_validate_json, lines)
+    with path.open(encoding="utf-8-sig") as lines:
+        yield from (CatalogueItem.model_validate_json(line) for line in lines if line.strip())
