@@ -1,24 +1,29 @@
-"""Generates listing texts whose word frequencies follow Zipf's law, as real ones do."""
+"""Listing texts, read from a file or generated with word frequencies that follow Zipf's law."""
 
 from collections.abc import Iterator
 from itertools import accumulate, product
 from pathlib import Path
 from random import Random
+from typing import Annotated
 
-from pydantic import BaseModel
+from click import ClickException
+from pydantic import BaseModel, Field, ValidationError
 
+from sorella.core import limits
+from sorella.core.schemas import SingleLine
 from sorella.listings.models import Category, Condition
+from sorella.listings.selling_schemas import Description, PriceMinor, Title
 
 
 class CatalogueItem(BaseModel):
     """One line of a JSON Lines catalogue."""
 
-    title: str
-    description: str
+    title: Title
+    description: Description
     category: Category
     condition: Condition
-    price_minor: int
-    city: str
+    price_minor: PriceMinor
+    city: Annotated[str, Field(min_length=1, max_length=limits.MAX_CITY_LENGTH), SingleLine]
 
 
 class Vocabulary:
@@ -74,6 +79,22 @@ def generate_catalogue(listing_count: int, seed: int) -> Iterator[CatalogueItem]
     return (generate_item(random) for _ in range(listing_count))
 
 
+def describe_validation_error(error: ValidationError) -> str:
+    return "; ".join(
+        ": ".join([*map(str, detail["loc"]), detail["msg"]]) for detail in error.errors()
+    )
+
+
 def read_catalogue(path: Path) -> Iterator[CatalogueItem]:
-    with path.open(encoding="utf-8-sig") as lines:
-        yield from (CatalogueItem.model_validate_json(line) for line in lines if line.strip())
+    # An undecodable byte becomes a surrogate, which fails the validation of its own line.
+    with path.open(encoding="utf-8-sig", errors="surrogateescape") as lines:
+        for line_number, line in enumerate(lines, 1):
+            if not line.strip():
+                continue
+            try:
+                yield CatalogueItem.model_validate_json(line)
+            except ValidationError as error:
+                raise ClickException(
+                    f"{path}, line {line_number}: expected one listing as UTF-8 JSON. "
+                    f"{describe_validation_error(error)}"
+                ) from error

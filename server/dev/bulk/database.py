@@ -41,6 +41,8 @@ def rebuild_database(
     if catalogue_path:
         # The first pass also validates every line before anything is dropped.
         listing_count = sum(1 for _ in read_catalogue(catalogue_path))
+        if listing_count == 0:
+            raise click.ClickException(f"{catalogue_path} has no listings.")
         items = read_catalogue(catalogue_path)
     drop_database(database_url)
     shutil.rmtree(get_state_directory(database_url), ignore_errors=True)
