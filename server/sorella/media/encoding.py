@@ -11,6 +11,10 @@ from sorella.core.errors import InvalidFieldsError
 
 FULL_SIZE = (1600, 1600)
 THUMBNAIL_SIZE = (480, 576)
+# A page of 20 cards aims at 600 KB. The photos that exceed their share are the detailed ones,
+# whose texture masks the artifacts of a lower quality.
+THUMBNAIL_TARGET_BYTES = 30_000
+THUMBNAIL_QUALITIES = (66, 58, 50, 42)
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 25 megapixels. Choose a smaller one."
 # What turns the stored pixels of each EXIF orientation upright.
@@ -108,6 +112,18 @@ def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     return output.getvalue()
 
 
+def encode_thumbnail(image: Image.Image) -> bytes:
+    """Crop to the card's shape, without upscaling, at the best quality within the target size."""
+    width, height = THUMBNAIL_SIZE
+    scale = min(1, image.width / width, image.height / height)
+    thumbnail = ImageOps.fit(image, (round(width * scale), round(height * scale)))
+    for quality in THUMBNAIL_QUALITIES:
+        content = encode_jpeg(thumbnail, quality)
+        if len(content) <= THUMBNAIL_TARGET_BYTES:
+            break
+    return content
+
+
 def convert_photo(content: bytes) -> EncodedPhoto:
     try:
         image = decode_photo(content)
@@ -115,10 +131,7 @@ def convert_photo(content: bytes) -> EncodedPhoto:
         raise InvalidFieldsError({"file": TOO_MANY_PIXELS_MESSAGE}) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidFieldsError({"file": describe_unreadable_content(content)}) from error
-    return EncodedPhoto(
-        full=encode_jpeg(image, quality=82),
-        thumbnail=encode_jpeg(ImageOps.fit(image, THUMBNAIL_SIZE), quality=66),
-    )
+    return EncodedPhoto(full=encode_jpeg(image, quality=82), thumbnail=encode_thumbnail(image))
 
 
 def encode_photo(content: bytes) -> EncodedPhoto:

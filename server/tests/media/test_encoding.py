@@ -1,10 +1,17 @@
 from io import BytesIO
+from random import Random
 
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from sorella.core.errors import InvalidFieldsError
-from sorella.media.encoding import THUMBNAIL_SIZE, encode_photo
+from sorella.media.encoding import (
+    THUMBNAIL_QUALITIES,
+    THUMBNAIL_SIZE,
+    THUMBNAIL_TARGET_BYTES,
+    encode_jpeg,
+    encode_photo,
+)
 from tests.support.factories import create_jpeg, encode_image
 from tests.support.images import declare_png_size
 
@@ -114,8 +121,24 @@ def test_photo_with_a_damaged_exif_tag_is_accepted(valid_entry, damaged_entry, e
     assert decode_full_photo(content.replace(valid_entry, damaged_entry)).size == expected_size
 
 
-def test_thumbnail_has_card_size():
-    assert Image.open(BytesIO(encode_photo(create_jpeg()).thumbnail)).size == THUMBNAIL_SIZE
+@pytest.mark.parametrize(
+    ("photo_size", "expected_size"),
+    [((1200, 900), THUMBNAIL_SIZE), ((600, 360), (300, 360)), ((1, 1), (1, 1))],
+)
+def test_thumbnail_has_the_cards_shape_and_is_never_upscaled(photo_size, expected_size):
+    photo = encode_photo(encode_image(Image.new("RGB", photo_size)))
+
+    assert Image.open(BytesIO(photo.thumbnail)).size == expected_size
+
+
+def test_detailed_thumbnail_is_compressed_to_the_target_size():
+    noise = Image.frombytes("L", (50, 60), Random(1).randbytes(50 * 60))
+    image = noise.resize(THUMBNAIL_SIZE).convert("RGB")
+    assert len(encode_jpeg(image, THUMBNAIL_QUALITIES[0])) > THUMBNAIL_TARGET_BYTES
+
+    photo = encode_photo(encode_image(image, "PNG"))
+
+    assert len(photo.thumbnail) <= THUMBNAIL_TARGET_BYTES
 
 
 @pytest.mark.parametrize(
