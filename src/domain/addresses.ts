@@ -43,6 +43,13 @@ export function createBlankAddressValues(
   };
 }
 
+/** Returns whether saving `values` would change `address`. */
+export function hasAddressChanges(values: AddressValues, address: Address): boolean {
+  const { isDefault, ...textValues } = values;
+  const names = Object.keys(textValues) as (keyof typeof textValues)[];
+  return names.some(name => values[name] !== address[name]) || (isDefault && !address.isDefault);
+}
+
 /** Formats on two lines, as in "18 Alder Street" and "Austin 73301". */
 export function formatAddress({
   line1,

@@ -35,15 +35,26 @@ def assign_address_fields(context: Context, address: Address, fields: AddressReq
     address.postcode = fields.postcode
 
 
-def add_address(context: Context, user: User, fields: AddressRequest) -> Address:
+def add_address(
+    context: Context, user: User, fields: AddressRequest, idempotency_key: str | None
+) -> Address:
+    """Add an address, or return the one that `idempotency_key` already created."""
     lock_caller(context, user)
     addresses = fetch_addresses(context, user)
+    for address in addresses:
+        if idempotency_key and address.idempotency_key == idempotency_key:
+            return address
     if len(addresses) >= limits.MAX_ADDRESS_COUNT:
         raise ConflictError(
             "too_many_addresses",
             f"You can keep up to {limits.MAX_ADDRESS_COUNT} addresses. Delete one to add another.",
         )
-    address = Address(user_id=user.id, is_default=False, created_at=context.get_time())
+    address = Address(
+        user_id=user.id,
+        is_default=False,
+        idempotency_key=idempotency_key,
+        created_at=context.get_time(),
+    )
     assign_address_fields(context, address, fields)
     if fields.is_default or not addresses:
         set_default_address([*addresses, address], address)

@@ -86,6 +86,7 @@ class Address(Entity):
     postcode: Mapped[str] = mapped_column(String(limits.MAX_POSTCODE_LENGTH))
     phone: Mapped[str] = mapped_column(String(20))
     is_default: Mapped[bool]
+    idempotency_key: Mapped[str | None] = mapped_column(String(100))
     created_at: Mapped[datetime]
 
 

@@ -16,6 +16,7 @@ from sorella.accounts.schemas import (
 )
 from sorella.accounts.sign_in import authenticate_code, issue_code
 from sorella.accounts.tokens import issue_token, revoke_token
+from sorella.core.schemas import IdempotencyHeaders
 from sorella.endpoints import Access, define_endpoint, get_bearer_token, get_context, get_user
 
 blueprint = Blueprint("accounts", __name__)
@@ -77,6 +78,7 @@ def list_addresses() -> AddressPage:
 
 @blueprint.post("/addresses")
 @define_endpoint(Access.SIGNED_IN, status=201)
-def create_address(json: AddressRequest) -> AddressResponse:
-    """Add an address."""
-    return AddressResponse.model_validate(add_address(get_context(), get_user(), json))
+def create_address(json: AddressRequest, headers: IdempotencyHeaders) -> AddressResponse:
+    """Add an address. Repeating an `Idempotency-Key` returns the address that it created."""
+    address = add_address(get_context(), get_user(), json, headers.idempotency_key)
+    return AddressResponse.model_validate(address)

@@ -11,6 +11,7 @@ ADDRESS = {
     "postcode": "80014",
     "phone": "(202) 555-0143",
 }
+KEY_HEADERS = {"Idempotency-Key": "address-key"}
 
 
 @pytest.fixture
@@ -50,6 +51,29 @@ def test_edit_can_change_the_default(context, client, seller):
     client.put(f"/addresses/{address.id}", {**ADDRESS, "isDefault": True})
 
     assert list_default_flags(client) == [("Work", True), ("Home", False)]
+
+
+def test_repeated_key_returns_the_first_address(client):
+    first, repeated = (client.post("/addresses", ADDRESS, headers=KEY_HEADERS) for _ in range(2))
+
+    assert (repeated.status_code, repeated.json) == (201, first.json)
+    assert client.get("/addresses").json["items"] == [first.json]
+
+
+def test_repeated_key_is_accepted_at_the_address_limit(context, client, seller):
+    for _ in range(19):
+        create_address(context, seller)
+    client.post("/addresses", ADDRESS, headers=KEY_HEADERS)
+
+    assert client.post("/addresses", ADDRESS, headers=KEY_HEADERS).status_code == 201
+
+
+def test_key_is_scoped_to_the_member(connect, client, buyer):
+    first = client.post("/addresses", ADDRESS, headers=KEY_HEADERS).json
+
+    second = connect(buyer).post("/addresses", ADDRESS, headers=KEY_HEADERS).json
+
+    assert second["id"] != first["id"]
 
 
 def test_concurrent_requests_stop_at_twenty_addresses(context, client, seller):

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import type { Address } from '../../domain/addresses';
-import type { Schemas } from '../../types/api';
+import { type Address, type AddressValues, hasAddressChanges } from '../../domain/addresses';
+import { createIdempotencyKey } from '../../domain/idempotency';
 import { useApi } from '../api/ApiContext';
 import { readData } from '../api/client';
 import { PERSISTED } from './persistence';
@@ -34,17 +35,30 @@ function useCacheAddress(): (address: Address) => void {
   };
 }
 
-/** Replaces the address `addressId`, or adds a new one without it. */
+/** Replaces the address `addressId`, or adds one without it. A retry never adds a second. */
 export function useSaveAddressMutation(addressId?: string) {
   const api = useApi();
+  const invalidateResources = useInvalidateResources();
+  const [idempotencyKey] = useState(createIdempotencyKey);
+
+  function replaceAddress(id: string, body: AddressValues): Promise<Address> {
+    const path = { address_id: id };
+    return api.PUT('/addresses/{address_id}', { params: { path }, body }).then(readData);
+  }
+
+  async function addAddress(body: AddressValues): Promise<Address> {
+    const header = { 'Idempotency-Key': idempotencyKey };
+    const address = readData(await api.POST('/addresses', { params: { header }, body }));
+    // After a lost response, the key returns the address as it was first sent.
+    return hasAddressChanges(body, address) ? replaceAddress(address.id, body) : address;
+  }
+
   return useMutation({
-    mutationFn: (body: Schemas['AddressRequest']) =>
-      addressId
-        ? api
-            .PUT('/addresses/{address_id}', { params: { path: { address_id: addressId } }, body })
-            .then(readData)
-        : api.POST('/addresses', { body }).then(readData),
+    mutationFn: (values: AddressValues) =>
+      addressId ? replaceAddress(addressId, values) : addAddress(values),
     onSuccess: useCacheAddress(),
+    // The address may have been saved although the response was lost.
+    onError: () => invalidateResources('addresses'),
   });
 }
 
