@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Limits } from '../types/api';
 import type { FormPhoto } from './photos';
@@ -18,24 +18,29 @@ export interface ClaimFormValues extends StatementValues {
   reason: ClaimReason | null;
 }
 
+/** Followed by the order's id. */
+export const CLAIM_DRAFT_PREFIX = 'claim:';
+/** Followed by the claim's id. */
+export const REPLY_DRAFT_PREFIX = 'claim-reply:';
+
 function createPhotosSchema(limits: Limits) {
   const maxCount = limits.maxClaimPhotoCount;
-  return z.array(z.custom<FormPhoto>()).check(z.maxLength(maxCount, `Add at most ${maxCount}.`));
+  return z.array(z.custom<FormPhoto>()).max(maxCount, `Add at most ${maxCount}.`);
 }
 
 export function createClaimSchema(limits: Limits) {
   return z.object({
-    reason: z.pipe(
-      z.nullable(z.enum(CLAIM_REASONS)),
-      z.enum(CLAIM_REASONS, 'Choose what’s wrong.'),
-    ),
+    reason: z
+      .enum(CLAIM_REASONS)
+      .nullable()
+      .pipe(z.enum(CLAIM_REASONS, { message: 'Choose what’s wrong.' })),
     text: createTextSchema({
       minLength: limits.minClaimTextLength,
       maxLength: limits.maxClaimTextLength,
       requiredMessage: 'Describe the problem.',
       isMultiline: true,
     }),
-    photos: createPhotosSchema(limits).check(z.minLength(1, 'Add at least one photo.')),
+    photos: createPhotosSchema(limits).min(1, 'Add at least one photo.'),
   });
 }
 

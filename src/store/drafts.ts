@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { FormPhoto } from '../domain/photos';
 import type { KeyValueStorage } from '../services/DeviceServices';
@@ -60,6 +61,18 @@ export function useDraft<Values extends Draft>(key: string): DraftAccessors<Valu
       clearDraft: () => setDraft(undefined),
     };
   }, [store, key]);
+}
+
+/** Subscribes to the ids that follow `keyPrefix` in the keys of the existing drafts. */
+export function useDraftIds(keyPrefix: string): string[] {
+  return useStore(
+    useDraftStore(),
+    useShallow(({ drafts }) =>
+      Object.keys(drafts)
+        .filter(key => key.startsWith(keyPrefix) && drafts[key])
+        .map(key => key.slice(keyPrefix.length)),
+    ),
+  );
 }
 
 /** Subscribes to the draft under `key`. */

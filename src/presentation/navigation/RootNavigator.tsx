@@ -13,6 +13,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../store/session';
 import { SheetHost } from '../components/SheetHost';
 import { useIosAnnouncement } from '../hooks/useAnnouncement';
+import { ClaimDraftCleanup } from '../screens/claims/ClaimDraftCleanup';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { useTheme } from '../theme';
 import { SignedInStack, SignedOutStack } from './RootStack';
@@ -58,6 +59,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       <SheetHost>{me ? <SignedInStack user={me} /> : <SignedOutStack />}</SheetHost>
+      {me && <ClaimDraftCleanup />}
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
 import { useOrderQuery } from '../../../data/queries/orders';
+import { CLAIM_DRAFT_PREFIX } from '../../../domain/claimForm';
 import { QueryScreen } from '../../components/QueryScreen';
 import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,7 +10,7 @@ const TITLE = 'Report a problem';
 
 export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>) {
   const { orderId } = route.params;
-  const draftKey = `claim:${orderId}`;
+  const draftKey = CLAIM_DRAFT_PREFIX + orderId;
   const deleteDraft = useDeleteDraft(draftKey);
 
   function openClaim(claimId: string) {

@@ -3,7 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useClaimQuery, useReplyToClaimMutation } from '../../../data/queries/claims';
 import { useConfig } from '../../../data/queries/config';
-import { createReplySchema, type StatementValues } from '../../../domain/claimForm';
+import {
+  createReplySchema,
+  REPLY_DRAFT_PREFIX,
+  type StatementValues,
+} from '../../../domain/claimForm';
 import type { Claim } from '../../../domain/claims';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
@@ -75,7 +79,7 @@ function ReplyForm({ claim, draftKey, onSent }: FormProps) {
 
 export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'>) {
   const { claimId } = route.params;
-  const draftKey = `claim-reply:${claimId}`;
+  const draftKey = REPLY_DRAFT_PREFIX + claimId;
   const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
   const deleteDraft = useDeleteDraft(draftKey);
 
