@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Config, Schemas, User } from '../types/api';
 import { createPhoneSchema, formatPhone } from './phones';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Config, Schemas } from '../types/api';
 import { createIdempotencyKey } from './idempotency';
@@ -69,35 +69,22 @@ export function parseListingPrice(input: string, { limits, currency }: Config): 
 /** `savedPrepDate` is the date of the listing being edited, which may stay although it is past. */
 export function createListingSchema(config: Config, savedPrepDate = '') {
   const { limits } = config;
-  const prepDateCheck = z.superRefine<Pick<ListingValues, 'category' | 'prepDate'>>(
-    ({ category, prepDate }, context) => {
-      const isUnchanged = prepDate !== '' && prepDate === savedPrepDate;
-      const message = category === 'food' && !isUnchanged && findPrepDateError(prepDate);
-      if (message) {
-        context.addIssue({ code: 'custom', path: ['prepDate'], message });
-      }
-    },
-  );
   return z
     .object({
-      photos: z.array(z.custom<FormPhoto>()).check(z.minLength(1, 'Add at least one photo.')),
+      photos: z.array(z.custom<FormPhoto>()).min(1, 'Add at least one photo.'),
       title: createTextSchema({
         minLength: limits.minTitleLength,
         maxLength: limits.maxTitleLength,
         requiredMessage: 'Enter a title.',
       }),
-      category: z.nullable(z.enum(CATEGORIES)).check(z.refine(Boolean, 'Choose a category.')),
-      condition: z
-        .nullable(z.enum(['new', 'preloved']))
-        .check(z.refine(Boolean, 'Choose New or Pre-loved.')),
-      price: z.string().check(
-        z.superRefine((input, context) => {
-          const { error } = parseListingPrice(input, config);
-          if (error) {
-            context.addIssue({ code: 'custom', message: error });
-          }
-        }),
-      ),
+      category: z.enum(CATEGORIES).nullable().refine(Boolean, 'Choose a category.'),
+      condition: z.enum(['new', 'preloved']).nullable().refine(Boolean, 'Choose New or Pre-loved.'),
+      price: z.string().superRefine((input, context) => {
+        const { error } = parseListingPrice(input, config);
+        if (error) {
+          context.addIssue({ code: 'custom', message: error });
+        }
+      }),
       quantity: z.number(),
       expectedQuantity: z.number(),
       prepDate: z.string(),
@@ -109,7 +96,13 @@ export function createListingSchema(config: Config, savedPrepDate = '') {
         isMultiline: true,
       }),
     })
-    .check(prepDateCheck);
+    .superRefine(({ category, prepDate }, context) => {
+      const isUnchanged = prepDate !== '' && prepDate === savedPrepDate;
+      const message = category === 'food' && !isUnchanged && findPrepDateError(prepDate);
+      if (message) {
+        context.addIssue({ code: 'custom', path: ['prepDate'], message });
+      }
+    });
 }
 
 export function toListingValues(listing: Schemas['ListingResponse']): ListingValues {

@@ -15,7 +15,7 @@ export const CONDITION_LABELS = { new: 'New', preloved: 'Pre-loved' };
 export type Category = keyof typeof CATEGORY_LABELS;
 export type Condition = keyof typeof CONDITION_LABELS;
 
-export const CATEGORIES = Object.keys(CATEGORY_LABELS) as Category[];
+export const CATEGORIES = Object.keys(CATEGORY_LABELS) as [Category, ...Category[]];
 
 const MAX_SIZE_CODE_LENGTH = 4;
 

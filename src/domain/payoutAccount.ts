@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Limits } from '../types/api';
 import { createTextSchema } from './textSchema';
@@ -10,8 +10,8 @@ export function createPayoutAccountSchema(limits: Limits) {
       maxLength: limits.maxDisplayNameLength,
       requiredMessage: 'Enter the name on the account.',
     }),
-    accountNumber: z.string().check(z.trim(), z.minLength(1, 'Enter the account number.')),
-    bankCode: z.string().check(z.trim()),
+    accountNumber: z.string().trim().min(1, 'Enter the account number.'),
+    bankCode: z.string().trim(),
   });
 }
 

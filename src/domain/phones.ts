@@ -3,7 +3,7 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '../types/api';
 import { convertDigitsToAscii } from './text';
@@ -56,9 +56,9 @@ export function filterPhoneRegions(regions: Schemas['PhoneRegion'][], searchText
 
 /** A phone field whose output is in E.164. */
 export function createPhoneSchema(region: string) {
-  return z.string().check(
-    z.refine(text => text.trim() !== '', 'Enter your phone number.'),
-    z.refine(text => parsePhone(text, region) !== null, INVALID_PHONE_MESSAGE),
-    z.overwrite(text => parsePhone(text, region) ?? text),
-  );
+  return z
+    .string()
+    .refine(text => text.trim() !== '', 'Enter your phone number.')
+    .refine(text => parsePhone(text, region) !== null, INVALID_PHONE_MESSAGE)
+    .transform(text => parsePhone(text, region) ?? text);
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '../types/api';
 import { createTextSchema } from './textSchema';
@@ -18,7 +18,7 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   other: 'Something else',
 };
 
-export const REPORT_REASONS: Record<ReportSubjectType, ReportReason[]> = {
+export const REPORT_REASONS: Record<ReportSubjectType, [ReportReason, ...ReportReason[]]> = {
   listing: ['prohibited', 'counterfeit', 'scam', 'inappropriate', 'other'],
   conversation: ['harassment', 'scam', 'inappropriate', 'other'],
 };
@@ -26,15 +26,13 @@ export const REPORT_REASONS: Record<ReportSubjectType, ReportReason[]> = {
 export function createReportSchema(subjectType: ReportSubjectType, maxLength: number) {
   return z
     .object({
-      reason: z.enum(REPORT_REASONS[subjectType], 'Choose a reason.'),
+      reason: z.enum(REPORT_REASONS[subjectType], { message: 'Choose a reason.' }),
       details: createTextSchema({ minLength: 0, maxLength, isMultiline: true }),
     })
-    .check(
-      z.refine(({ reason, details }) => reason !== 'other' || details !== '', {
-        path: ['details'],
-        error: 'Tell us what’s wrong.',
-      }),
-    );
+    .refine(({ reason, details }) => reason !== 'other' || details !== '', {
+      path: ['details'],
+      message: 'Tell us what’s wrong.',
+    });
 }
 
 export type ReportValues = z.infer<ReturnType<typeof createReportSchema>>;

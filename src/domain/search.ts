@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Limits } from '../types/api';
 import { type Category, CATEGORY_LABELS, type Condition, CONDITION_LABELS } from './listings';
@@ -38,43 +38,40 @@ export function createFilterFormValues(filters: SearchFilters): FilterFormValues
 }
 
 export function createFilterSchema(limits: Limits) {
-  return z.pipe(
-    z.custom<FilterFormValues>(),
-    z.transform((values: FilterFormValues, context): SearchFilters => {
-      function addIssue(field: keyof FilterFormValues, message: string) {
-        context.issues.push({ code: 'custom', path: [field], message, input: values[field] });
-      }
+  return z.custom<FilterFormValues>().transform((values, context): SearchFilters => {
+    function addIssue(field: keyof FilterFormValues, message: string) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
 
-      function parseBound(field: 'minPrice' | 'maxPrice'): number | undefined {
-        if (!values[field].trim()) {
-          return undefined;
-        }
-        const result = parsePriceMinor(values[field]);
-        if (result.error !== undefined) {
-          addIssue(field, result.error);
-          return undefined;
-        }
-        return Math.min(result.priceMinor, limits.maxPriceMinor);
+    function parseBound(field: 'minPrice' | 'maxPrice'): number | undefined {
+      if (!values[field].trim()) {
+        return undefined;
       }
+      const result = parsePriceMinor(values[field]);
+      if (result.error !== undefined) {
+        addIssue(field, result.error);
+        return undefined;
+      }
+      return Math.min(result.priceMinor, limits.maxPriceMinor);
+    }
 
-      const minPriceMinor = parseBound('minPrice');
-      const maxPriceMinor = parseBound('maxPrice');
-      if ((minPriceMinor ?? 0) > (maxPriceMinor ?? Infinity)) {
-        addIssue('maxPrice', 'This is below the lowest price.');
-      }
-      const city = normalizeLine(values.city);
-      if (countCharacters(city) > limits.maxCityLength) {
-        addIssue('city', `Use at most ${limits.maxCityLength} characters.`);
-      }
-      return {
-        category: values.category,
-        condition: values.condition === 'any' ? undefined : values.condition,
-        minPriceMinor,
-        maxPriceMinor,
-        city: city || undefined,
-      };
-    }),
-  );
+    const minPriceMinor = parseBound('minPrice');
+    const maxPriceMinor = parseBound('maxPrice');
+    if ((minPriceMinor ?? 0) > (maxPriceMinor ?? Infinity)) {
+      addIssue('maxPrice', 'This is below the lowest price.');
+    }
+    const city = normalizeLine(values.city);
+    if (countCharacters(city) > limits.maxCityLength) {
+      addIssue('city', `Use at most ${limits.maxCityLength} characters.`);
+    }
+    return {
+      category: values.category,
+      condition: values.condition === 'any' ? undefined : values.condition,
+      minPriceMinor,
+      maxPriceMinor,
+      city: city || undefined,
+    };
+  });
 }
 
 export interface ActiveFilter {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createPhoneSchema } from './phones';
 import { convertDigitsToAscii } from './text';
@@ -10,12 +10,10 @@ export type SignInMode = 'signIn' | 'createAccount';
 export function createSignInSchema(mode: SignInMode, region: string) {
   const emailSchema = z
     .string()
-    .check(
-      z.trim(),
-      z.toLowerCase(),
-      z.minLength(1, 'Enter your email address.'),
-      z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Check this email address.'),
-    );
+    .trim()
+    .toLowerCase()
+    .min(1, 'Enter your email address.')
+    .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Check this email address.');
   return z.object({
     phone: createPhoneSchema(region),
     email: mode === 'createAccount' ? emailSchema : z.string(),

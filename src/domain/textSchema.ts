@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { countCharacters, normalizeLine, normalizeText } from './text';
 
@@ -17,10 +17,10 @@ export function createTextSchema({
   requiredMessage = 'This is required.',
   isMultiline = false,
 }: TextRules) {
-  return z.string().check(
-    z.overwrite(isMultiline ? normalizeText : normalizeLine),
-    z.refine(text => minLength === 0 || text !== '', requiredMessage),
-    z.refine(text => countCharacters(text) >= minLength, `Use at least ${minLength} characters.`),
-    z.refine(text => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`),
-  );
+  return z
+    .string()
+    .transform(isMultiline ? normalizeText : normalizeLine)
+    .refine(text => minLength === 0 || text !== '', requiredMessage)
+    .refine(text => countCharacters(text) >= minLength, `Use at least ${minLength} characters.`)
+    .refine(text => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`);
 }

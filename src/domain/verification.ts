@@ -1,6 +1,6 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { subYears } from 'date-fns/subYears';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { PhotoFile } from '../services/DeviceServices';
 import type { Config } from '../types/api';
@@ -18,7 +18,7 @@ export function calculateAgeYears(birthDate: string, now = new Date()): number {
 }
 
 function createPhotoSchema(requiredMessage: string) {
-  return z.pipe(z.custom<PhotoFile | null>(), z.custom<PhotoFile>(Boolean, requiredMessage));
+  return z.custom<PhotoFile | null>().pipe(z.custom<PhotoFile>(Boolean, requiredMessage));
 }
 
 export function createVerificationSchema({ limits, phoneRegion }: Config) {
@@ -27,19 +27,19 @@ export function createVerificationSchema({ limits, phoneRegion }: Config) {
       maxLength: limits.maxDisplayNameLength,
       requiredMessage: 'Enter your name as it appears on your ID.',
     }),
-    birthDate: z.string().check(
-      z.minLength(1, 'Choose your date of birth.'),
-      z.refine(
+    birthDate: z
+      .string()
+      .min(1, 'Choose your date of birth.')
+      .refine(
         date => date <= getLatestBirthDate(limits.minAgeYears),
         `You need to be ${limits.minAgeYears} or older to join.`,
       ),
-    ),
     phone: createPhoneSchema(phoneRegion),
     selfie: createPhotoSchema('Add a selfie.'),
     idPhoto: createPhotoSchema('Add a photo of your ID.'),
     declaredWoman: z
       .boolean()
-      .check(z.refine(Boolean, 'Sorella is only for women. Confirm this to continue.')),
+      .refine(Boolean, 'Sorella is only for women. Confirm this to continue.'),
   });
 }
 
