@@ -18,7 +18,6 @@ import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
-import { hasFieldErrors } from '../../hooks/formErrors';
 import { useTheme } from '../../theme';
 import { IdentityPhotoField } from './IdentityPhotoField';
 import { useVerificationForm } from './useVerificationForm';
@@ -43,7 +42,7 @@ export function VerificationForm() {
       submitCount={formState.submitCount}
       footer={
         <>
-          <ErrorNotice error={hasFieldErrors(submissionError) ? null : submissionError} />
+          <ErrorNotice error={submissionError} />
           <OfflineHint />
           <Button
             label={isRetryableError(submissionError) ? 'Retry' : 'Submit for review'}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useConfig } from '../../../data/queries/config';
@@ -23,7 +23,8 @@ export function useVerificationForm() {
   const me = useMe();
   const { getDraft, saveDraft, clearDraft } = useDraft<VerificationDraft>('verification');
   const deletePhotoFiles = useDeletePhotoFiles();
-  const submission = useSubmitVerificationMutation();
+  const { mutateAsync: submitVerification } = useSubmitVerificationMutation();
+  const [submissionError, setSubmissionError] = useState<unknown>(null);
   const form = useForm<VerificationInput, unknown, VerificationValues>({
     resolver: zodResolver(createVerificationSchema(config)),
     defaultValues: {
@@ -58,11 +59,17 @@ export function useVerificationForm() {
     [],
   );
 
-  const submitForm = form.handleSubmit(values =>
-    submission.mutateAsync(values).then(clearDraft, error => {
-      showFieldErrors(form, error, { selfieUrl: 'selfie', idPhotoUrl: 'idPhoto' });
-    }),
-  );
+  const submitForm = form.handleSubmit(async values => {
+    setSubmissionError(null);
+    try {
+      await submitVerification(values);
+      clearDraft();
+    } catch (error) {
+      if (!showFieldErrors(form, error, { selfieUrl: 'selfie', idPhotoUrl: 'idPhoto' })) {
+        setSubmissionError(error);
+      }
+    }
+  });
 
-  return { form, submitForm, submissionError: submission.error };
+  return { form, submitForm, submissionError };
 }
