@@ -93,7 +93,7 @@ class Address(Entity):
 class Block(Base):
     __tablename__ = "blocks"
 
-    # Identifies the block in the API, which exposes no other member's user id.
+    # Identifies the block in the API.
     id: Mapped[Id] = mapped_column(unique=True, default=generate_id)
     blocker_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
     blocked_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)

@@ -31,7 +31,6 @@ PriceMinor = Annotated[
     AfterValidator(validate_price_range),
 ]
 Quantity = Annotated[int, Field(ge=1, le=limits.MAX_QUANTITY)]
-# Cancelled orders can return stock to a listing that is already at the maximum.
 ExpectedQuantity = Annotated[int, Field(ge=0, le=1_000_000)]
 PhotoUrls = Annotated[
     list[PhotoUrl], Field(min_length=1, max_length=limits.MAX_LISTING_PHOTO_COUNT)

@@ -39,8 +39,8 @@ class SmtpMailSender:
         message = MIMEText(body, "plain", "utf-8")
         message["From"] = formataddr((SENDER_NAME, from_address))
         message["To"] = recipient
-        # `subject` can hold a member's text. `Header` always encodes it, whereas `EmailMessage`
-        # would decode any RFC 2047 encoded word in it.
+        # `Header` always encodes `subject`, whereas `EmailMessage` would decode any RFC 2047
+        # encoded word in it.
         message["Subject"] = Header(
             " ".join(subject.split()), "utf-8", header_name="Subject"
         ).encode()

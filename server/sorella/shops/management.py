@@ -3,7 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from sorella.accounts.models import Address, User
+from sorella.accounts.models import User
 from sorella.audit.entries import record_audit_entry
 from sorella.context import Context
 from sorella.core.database import lock_entity
@@ -77,13 +77,3 @@ def fetch_managed_shops(context: Context, query: ManagedShopQuery) -> RowPage[Sh
     )
     order_by = [Shop.managed_requested_at, Shop.id]
     return fetch_page(context.session, statement, query, order_by, is_descending=False)
-
-
-def list_owner_addresses(context: Context, shop: Shop) -> list[Address]:
-    """Return the owner's addresses, the default one first."""
-    statement = (
-        select(Address)
-        .where(Address.user_id == shop.owner_id)
-        .order_by(Address.is_default.desc(), Address.created_at)
-    )
-    return list(context.session.scalars(statement))

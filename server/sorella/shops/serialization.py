@@ -1,5 +1,6 @@
 from collections.abc import Mapping, Sequence
 
+from sorella.accounts.addresses import fetch_addresses
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.core.pagination import RowPage
@@ -11,7 +12,6 @@ from sorella.shops.counts import (
     count_listings_by_state,
     count_price_proposals,
 )
-from sorella.shops.management import list_owner_addresses
 from sorella.shops.models import ManagedStatus, Shop
 from sorella.shops.schemas import (
     InventoryItem,
@@ -51,7 +51,7 @@ def serialize_my_shop(context: Context, shop: Shop | None) -> MyShopResponse:
 
 
 def serialize_managed_shop(context: Context, shop: Shop) -> ManagedShopResponse:
-    addresses = list_owner_addresses(context, shop)
+    addresses = fetch_addresses(context, shop.owner)
     return ManagedShopResponse(
         id=shop.id,
         name=shop.name,
