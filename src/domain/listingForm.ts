@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import type { Config, Schemas } from '../types/api';
 import { createIdempotencyKey } from './idempotency';
-import { CATEGORIES, type Category, type Condition } from './listings';
+import { CATEGORIES, type Category, type Condition, MEMBER_MADE_CATEGORIES } from './listings';
 import { formatMoney } from './money';
 import { type FormPhoto, getPhotoKey } from './photos';
 import { buildPrepDateFields, findPrepDateError } from './prepDate';
@@ -46,13 +46,12 @@ export function getNewListingDraftKey(managedShopId?: string): string {
   return `new-listing:${managedShopId ?? 'mine'}`;
 }
 
-export function getListingEditDraftKey(listingId: string): string {
-  return `listing-edit:${listingId}`;
-}
+/** Followed by the listing's id. */
+export const LISTING_EDIT_DRAFT_PREFIX = 'listing-edit:';
 
 /** Returns the condition that a category implies, where members make the items themselves. */
 export function getDefaultCondition(category: Category): Condition | null {
-  return category === 'food' || category === 'handmade' ? 'new' : null;
+  return MEMBER_MADE_CATEGORIES.includes(category) ? 'new' : null;
 }
 
 export function parseListingPrice(input: string, { limits, currency }: Config): PriceResult {

@@ -17,6 +17,8 @@ export type Condition = keyof typeof CONDITION_LABELS;
 
 export const CATEGORIES = Object.keys(CATEGORY_LABELS) as [Category, ...Category[]];
 
+export const MEMBER_MADE_CATEGORIES: Category[] = ['handmade', 'food'];
+
 const MAX_SIZE_CODE_LENGTH = 4;
 
 /** Labels a code, as in "Size M". Longer text, such as "One size" or "8 inch", explains itself. */

@@ -5,8 +5,6 @@ import { type Category, CATEGORY_LABELS, type Condition, CONDITION_LABELS } from
 import { formatPriceInput, parsePriceMinor } from './price';
 import { countCharacters, normalizeLine } from './text';
 
-export const MEMBER_MADE_CATEGORIES: Category[] = ['handmade', 'food'];
-
 const MAX_RECENT_SEARCH_COUNT = 6;
 
 /** The filters of a search, named as the API's query parameters. */

@@ -5,7 +5,7 @@ import { ApiError, getErrorCode } from '../api/ApiError';
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** The first element of every query key. */
+/** The first element of the key of every query that a mutation can invalidate. */
 export type Resource =
   | 'addresses'
   | 'badges'

@@ -11,9 +11,9 @@ import { useConfigQuery } from '../../data/queries/config';
 import { useMeQuery } from '../../data/queries/me';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../store/session';
+import { DraftCleanup } from '../components/DraftCleanup';
 import { SheetHost } from '../components/SheetHost';
 import { useIosAnnouncement } from '../hooks/useAnnouncement';
-import { ClaimDraftCleanup } from '../screens/claims/ClaimDraftCleanup';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { useTheme } from '../theme';
 import { SignedInStack, SignedOutStack } from './RootStack';
@@ -59,7 +59,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       <SheetHost>{me ? <SignedInStack user={me} /> : <SignedOutStack />}</SheetHost>
-      {me && <ClaimDraftCleanup />}
+      {me && <DraftCleanup />}
     </NavigationContainer>
   );
 }

@@ -69,7 +69,6 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
             </Card>
           ) : null}
           <RowGroup>
-            {' '}
             <ItemRow
               photoUrl={claim.order.thumbnailUrl}
               title={claim.order.title}

@@ -1,7 +1,6 @@
 import { useOrderQuery } from '../../../data/queries/orders';
 import { CLAIM_DRAFT_PREFIX } from '../../../domain/claimForm';
 import { QueryScreen } from '../../components/QueryScreen';
-import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClaimForm } from './ClaimForm';
 import { ClosedForm } from './ClosedForm';
@@ -11,10 +10,8 @@ const TITLE = 'Report a problem';
 export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>) {
   const { orderId } = route.params;
   const draftKey = CLAIM_DRAFT_PREFIX + orderId;
-  const deleteDraft = useDeleteDraft(draftKey);
 
   function openClaim(claimId: string) {
-    deleteDraft();
     navigation.replace('ClaimDetail', { claimId });
   }
 

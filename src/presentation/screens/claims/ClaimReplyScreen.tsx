@@ -15,7 +15,6 @@ import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
-import { useDeleteDraft } from '../../hooks/useDeleteDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClosedForm } from './ClosedForm';
 import { DraftHeader } from './DraftHeader';
@@ -81,10 +80,8 @@ export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'
   const { claimId } = route.params;
   const draftKey = REPLY_DRAFT_PREFIX + claimId;
   const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
-  const deleteDraft = useDeleteDraft(draftKey);
 
   function returnToClaim() {
-    deleteDraft();
     navigation.popTo('ClaimDetail', { claimId });
   }
 

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useListings } from '../../../data/queries/listings';
-import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/listings';
-import { MEMBER_MADE_CATEGORIES } from '../../../domain/search';
+import { CATEGORIES, CATEGORY_LABELS, MEMBER_MADE_CATEGORIES } from '../../../domain/listings';
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../components/listings/categoryIcons';
 import { Row } from '../../components/Stack';

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { CardList } from '../../../data/queries/cardLists';
 import { listPageItems } from '../../../data/queries/pagination';
-import { MEMBER_MADE_CATEGORIES } from '../../../domain/search';
+import { MEMBER_MADE_CATEGORIES } from '../../../domain/listings';
 import { Button } from '../../components/Button';
 import { TileSkeleton } from '../../components/listings/ListingGrid';
 import { ListingTile } from '../../components/listings/ListingTile';

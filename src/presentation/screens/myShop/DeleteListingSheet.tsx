@@ -1,7 +1,7 @@
 import { getErrorCode, getErrorMessage } from '../../../data/api/ApiError';
 import { useDeleteListingMutation } from '../../../data/queries/selling';
 import type { InventoryItem } from '../../../domain/inventory';
-import { getListingEditDraftKey } from '../../../domain/listingForm';
+import { LISTING_EDIT_DRAFT_PREFIX } from '../../../domain/listingForm';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useShowToast } from '../../components/Toast';
 import { useDeleteDraft } from '../../hooks/useDeleteDraft';
@@ -17,7 +17,7 @@ interface Props {
 export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
   const showToast = useShowToast();
   const deletion = useDeleteListingMutation(item.id);
-  const deleteEditDraft = useDeleteDraft(getListingEditDraftKey(item.id));
+  const deleteEditDraft = useDeleteDraft(LISTING_EDIT_DRAFT_PREFIX + item.id);
   const canPauseInstead =
     getErrorCode(deletion.error) === 'listing_has_open_orders' && item.state !== 'paused';
 

@@ -5,7 +5,7 @@ import { useUpdateListingMutation } from '../../../data/queries/selling';
 import { useResolvePhotoUrls } from '../../../data/queries/uploads';
 import {
   buildUpdateRequest,
-  getListingEditDraftKey,
+  LISTING_EDIT_DRAFT_PREFIX,
   type ListingDraft,
   type ListingValues,
   pickChangedValues,
@@ -57,7 +57,7 @@ export function EditListing({ listing, managedShop }: Props) {
       mode="edit"
       managedShop={managedShop}
       baseValues={savedValues}
-      draftKey={getListingEditDraftKey(listing.id)}
+      draftKey={LISTING_EDIT_DRAFT_PREFIX + listing.id}
       buildDraft={buildDraft}
       onSubmit={saveChanges}
       onSaved={closeForm}

@@ -1,14 +1,16 @@
-import draftsVersion1 from '../../../testing/draftsVersion1.json';
-import { createFakeDevice } from '../../../testing/FakeDevice';
-import { MEMBER } from '../../../testing/fixtures';
-import { setAppState } from '../../../testing/interactions';
-import { CLAIM_AWAITING_REPLY, DELIVERED_PURCHASE } from '../../../testing/orderFixtures';
-import { advanceTime, createRefusal, renderApp } from '../../../testing/renderApp';
+import draftsVersion1 from '../../testing/draftsVersion1.json';
+import { createFakeDevice } from '../../testing/FakeDevice';
+import { MEMBER } from '../../testing/fixtures';
+import { setAppState } from '../../testing/interactions';
+import { PUBLIC_LISTING } from '../../testing/listingFixtures';
+import { CLAIM_AWAITING_REPLY, DELIVERED_PURCHASE } from '../../testing/orderFixtures';
+import { advanceTime, createRefusal, renderApp } from '../../testing/renderApp';
 
 const STORAGE_KEY = `drafts:${MEMBER.id}`;
 const ORDER_ROUTE = 'GET /orders/order-1';
 const CLAIM_ROUTE = 'GET /claims/claim-1';
 const COMPLETED_PURCHASE = { ...DELIVERED_PURCHASE, state: 'completed', allowedActions: [] };
+const EDIT_PHOTO = { fileName: 'edit.jpg', retention: 'draft' };
 const OUTAGE = createRefusal(503, 'unavailable', 'Try again soon.');
 
 async function launchWithDrafts(routes, device = createFakeDevice()) {
@@ -78,4 +80,20 @@ it('keeps a claim when only a cached order from before the pickup is available',
   await launchWithDrafts({ [ORDER_ROUTE]: OUTAGE, [CLAIM_ROUTE]: OUTAGE }, device);
 
   expect(listDeletions(device)).toEqual({ draftKeys: [], fileNames: [] });
+});
+
+it.each([
+  ['keeps', 'on sale', PUBLIC_LISTING, []],
+  ['keeps', 'unavailable in an outage', OUTAGE, []],
+  ['deletes', 'taken down', { ...PUBLIC_LISTING, state: 'removed' }, [EDIT_PHOTO]],
+  ['deletes', 'deleted', createRefusal(404, 'not_found', 'Not found.'), [EDIT_PHOTO]],
+])('%s an unsaved edit of a listing that is %s', async (_verb, _state, response, expectedFiles) => {
+  const device = createFakeDevice();
+  const drafts = { 'listing-edit:listing-1': { photos: [EDIT_PHOTO] } };
+  device.items.set(STORAGE_KEY, JSON.stringify({ version: 1, state: { drafts } }));
+
+  await renderApp({ device, routes: { 'GET /listings/listing-1': response } });
+  await advanceTime(5000);
+
+  expect(device.services.photoStore.deletePhoto.mock.calls.flat()).toEqual(expectedFiles);
 });

@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useClaimQuery } from '../../../data/queries/claims';
-import { useOrderQuery } from '../../../data/queries/orders';
-import { CLAIM_DRAFT_PREFIX, REPLY_DRAFT_PREFIX } from '../../../domain/claimForm';
-import { useDraftIds } from '../../../store/drafts';
-import { useDeleteDraft } from '../../hooks/useDeleteDraft';
+import { getErrorCode } from '../../data/api/ApiError';
+import { useClaimQuery } from '../../data/queries/claims';
+import { useListingQuery } from '../../data/queries/listings';
+import { useOrderQuery } from '../../data/queries/orders';
+import { CLAIM_DRAFT_PREFIX, REPLY_DRAFT_PREFIX } from '../../domain/claimForm';
+import { LISTING_EDIT_DRAFT_PREFIX } from '../../domain/listingForm';
+import { useDraftIds } from '../../store/drafts';
+import { useDeleteDraft } from '../hooks/useDeleteDraft';
 
 function useDraftExpiry(draftKey: string, hasExpired: boolean) {
   const deleteDraft = useEffectEvent(useDeleteDraft(draftKey));
@@ -30,10 +33,18 @@ function ReplyDraftExpiry({ claimId }: { claimId: string }) {
   return null;
 }
 
-/** Deletes each unsent claim or reply, with its photos, once the server no longer accepts it. */
-export function ClaimDraftCleanup() {
+function ListingEditExpiry({ listingId }: { listingId: string }) {
+  const { data: listing, error } = useListingQuery(listingId);
+  const isRemoved = listing?.state === 'removed' || getErrorCode(error) === 'not_found';
+  useDraftExpiry(LISTING_EDIT_DRAFT_PREFIX + listingId, isRemoved);
+  return null;
+}
+
+/** Deletes each unsent claim, reply or listing edit, with its photos, once it cannot be sent. */
+export function DraftCleanup() {
   const orderIds = useDraftIds(CLAIM_DRAFT_PREFIX);
   const claimIds = useDraftIds(REPLY_DRAFT_PREFIX);
+  const listingIds = useDraftIds(LISTING_EDIT_DRAFT_PREFIX);
   return (
     <>
       {orderIds.map(orderId => (
@@ -41,6 +52,9 @@ export function ClaimDraftCleanup() {
       ))}
       {claimIds.map(claimId => (
         <ReplyDraftExpiry key={claimId} claimId={claimId} />
+      ))}
+      {listingIds.map(listingId => (
+        <ListingEditExpiry key={listingId} listingId={listingId} />
       ))}
     </>
   );
