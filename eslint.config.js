@@ -10,7 +10,10 @@ module.exports = [
         'error',
         {
           paths: [{ name: 'date-fns', message: 'Import one function, as in date-fns/addDays.' }],
-          patterns: [{ group: ['**/dev/**'], message: 'Production code never imports dev/.' }],
+          patterns: [
+            { group: ['**/dev/**'], message: 'Production code never imports dev/.' },
+            { regex: '^zod(?!/v3$)(/|$)', message: 'Import zod/v3, which bundles no locales.' },
+          ],
         },
       ],
     },
