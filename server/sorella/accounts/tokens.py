@@ -4,18 +4,20 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, update
+from sqlalchemy.orm import make_transient_to_detached
 
-from sorella.accounts.models import SessionToken, User
+from sorella.accounts.models import Role, SessionToken, User, VerificationStatus
 from sorella.context import Context
 from sorella.core.errors import UnauthorizedError
+from sorella.core.json_rows import JsonRow, fetch_json_rows, parse_json_time, select_json_rows
 
 TOKEN_IDLE_LIFETIME = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
 SELECT_TOKEN_USER = (
-    select(User, SessionToken.last_used_at)
-    .join(SessionToken)
+    select_json_rows(User.id, User.role, User.verification, SessionToken.last_used_at)
+    .join_from(SessionToken, User)
     .where(SessionToken.token_hash == bindparam("token_hash"))
 )
 
@@ -32,13 +34,23 @@ def issue_token(context: Context, user: User) -> str:
     return token
 
 
+def attach_user(context: Context, row: JsonRow) -> User:
+    """Return the user of `row`. The first read of any other column loads the rest together."""
+    user = User(
+        id=row["id"], role=Role(row["role"]), verification=VerificationStatus(row["verification"])
+    )
+    make_transient_to_detached(user)
+    context.session.add(user)
+    return user
+
+
 def authenticate_token(context: Context, token: str) -> User:
     """Return the owner of `token` and extend its life, or raise UnauthorizedError."""
     token_hash = hash_token(token)
-    row = context.session.execute(SELECT_TOKEN_USER, {"token_hash": token_hash}).first()
-    if row is None:
+    rows = fetch_json_rows(context.session, SELECT_TOKEN_USER, {"token_hash": token_hash})
+    if not rows:
         raise UnauthorizedError
-    user, last_used_at = row
+    last_used_at = parse_json_time(rows[0]["last_used_at"])
     now = context.get_time()
     if now - last_used_at >= TOKEN_IDLE_LIFETIME:
         raise UnauthorizedError
@@ -49,7 +61,7 @@ def authenticate_token(context: Context, token: str) -> User:
             .values(last_used_at=now)
         )
         context.session.commit()
-    return user
+    return attach_user(context, rows[0])
 
 
 def revoke_token(context: Context, token: str) -> None:

@@ -6,6 +6,7 @@ from contextlib import suppress
 from datetime import UTC, datetime
 from typing import Annotated, Any, TypeVar
 
+from pydantic_core import from_json
 from sqlalchemy import (
     JSON,
     URL,
@@ -104,6 +105,7 @@ def create_database_engine(database_url: str, **connect_arguments: object) -> En
         parse_database_url(database_url),
         isolation_level="READ COMMITTED",
         connect_args={"charset": "utf8mb4", "connect_timeout": 5, **connect_arguments},
+        json_deserializer=from_json,
         pool_size=POOL_SIZE,
         # An overflow connection is closed after one use, and opening one costs 40 ms of CPU.
         max_overflow=0,

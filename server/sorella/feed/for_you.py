@@ -5,13 +5,14 @@ makes it count as that many listings newer.
 """
 
 from collections import Counter
-from typing import Annotated, Any, NamedTuple
+from typing import Annotated, NamedTuple
 
 from pydantic import Field, TypeAdapter
 from sqlalchemy import Select, bindparam, case, select, tuple_, union_all
 
 from sorella.accounts.models import Address, User
 from sorella.context import Context
+from sorella.core.json_rows import JsonRow, fetch_json_rows, select_json_rows
 from sorella.core.pagination import PageQuery, encode_cursor, parse_cursor
 from sorella.listings.models import Category, Listing, ListingState, SavedListing, SearchToken
 from sorella.listings.schemas import ListingCardPage
@@ -53,7 +54,7 @@ SELECT_RECENT_CATEGORIES = union_all(
 SELECT_HOME_CITY = select(Address.city).where(Address.user_id == USER_ID, Address.is_default)
 
 
-def select_ranked_cards() -> Select[*tuple[Any, ...]]:
+def select_ranked_cards() -> Select[JsonRow]:
     is_in_city = (
         select(SearchToken.sort_key)
         .where(
@@ -86,7 +87,7 @@ def select_ranked_cards() -> Select[*tuple[Any, ...]]:
     )
     position = (candidates.c.feed_rank, candidates.c.sort_key)
     return (
-        select(*CARD_COLUMNS, *position)
+        select_json_rows(*CARD_COLUMNS, *position)
         .prefix_with("STRAIGHT_JOIN")
         .join_from(candidates, Listing, Listing.sort_key == candidates.c.sort_key)
         .join(Listing.shop)
@@ -111,7 +112,8 @@ def fetch_for_you_page(context: Context, user: User, query: PageQuery) -> Listin
     else:
         position = FeedPosition(find_preferred_categories(context, user))
     city = context.session.scalar(SELECT_HOME_CITY, {"user_id": user.id})
-    rows = context.session.execute(
+    rows = fetch_json_rows(
+        context.session,
         SELECT_RANKED_CARDS,
         {
             **position._asdict(),
@@ -120,10 +122,12 @@ def fetch_for_you_page(context: Context, user: User, query: PageQuery) -> Listin
             "candidate_limit": query.limit + 2 + 2 * MAX_BOOST,
             "row_limit": query.limit + 1,
         },
-    ).all()
+    )
     page_rows = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:
         last_row = page_rows[-1]
-        next_cursor = encode_cursor([position.categories, last_row.feed_rank, last_row.sort_key])
+        next_cursor = encode_cursor(
+            [position.categories, last_row["feed_rank"], last_row["sort_key"]]
+        )
     return build_card_page(context.settings, page_rows, next_cursor)

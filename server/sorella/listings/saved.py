@@ -6,6 +6,7 @@ from sqlalchemy.dialects.mysql import insert
 from sorella.accounts.locking import lock_caller
 from sorella.accounts.models import User
 from sorella.context import Context
+from sorella.core.json_rows import fetch_json_rows, parse_json_time, select_json_rows
 from sorella.core.pagination import (
     PageQuery,
     build_keyset_condition,
@@ -38,7 +39,7 @@ def remove_saved_listing(context: Context, user: User, listing_id: str) -> None:
 def fetch_saved_listings(context: Context, user: User, query: PageQuery) -> ListingCardPage:
     """Return the most recently saved first, including those that are sold or paused."""
     statement = (
-        select(*CARD_COLUMNS, *SAVED_ORDER)
+        select_json_rows(*CARD_COLUMNS, *SAVED_ORDER)
         .prefix_with("STRAIGHT_JOIN")
         .join_from(SavedListing, Listing)
         .join(Listing.shop)
@@ -49,11 +50,12 @@ def fetch_saved_listings(context: Context, user: User, query: PageQuery) -> List
     if query.cursor:
         values = decode_cursor(query.cursor, SAVED_ORDER)
         statement = statement.where(build_keyset_condition(SAVED_ORDER, values, is_descending=True))
-    rows = context.session.execute(statement, {"user_id": user.id}).all()
+    rows = fetch_json_rows(context.session, statement, {"user_id": user.id})
     page_rows = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:
-        next_cursor = encode_cursor([page_rows[-1].created_at, page_rows[-1].listing_id])
+        last_row = page_rows[-1]
+        next_cursor = encode_cursor([parse_json_time(last_row["created_at"]), last_row["id"]])
     return build_card_page(context.settings, page_rows, next_cursor)
 
 

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from sorella.accounts.models import User
 from sorella.context import Context
 from sorella.core.errors import InvalidFieldsError
+from sorella.core.json_rows import fetch_json_rows
 from sorella.core.pagination import encode_cursor, parse_cursor
-from sorella.listings.models import Category, Condition
 from sorella.listings.schemas import ListingCardPage, ListingSearchQuery
 from sorella.listings.search_index import ALL_LISTINGS_TOKEN
 from sorella.listings.search_statements import select_matching_cards, select_sample_keys
@@ -41,17 +41,18 @@ class ScanPlan(NamedTuple):
 
 def plan_scan(session: Session, terms: list[Term], before_key: int) -> ScanPlan:
     """Choose the rarest of `terms`, and a key range that holds about SCAN_ROW_LIMIT of its rows."""
-    tokens = list({lookup.token for term in terms for lookup in term.lookups})
-    parameters = {f"token_{index}": token for index, token in enumerate(tokens)}
-    newest_key, *sample_keys = session.execute(
+    distinct_tokens = {lookup.token for term in terms for lookup in term.lookups}
+    tokens = {f"token_{index}": token for index, token in enumerate(distinct_tokens)}
+    (keys,) = fetch_json_rows(
+        session,
         select_sample_keys(len(tokens)),
-        {**parameters, "before_key": before_key, "sample_size": SAMPLE_ROW_COUNT},
-    ).one()
-    start_key = min(before_key, (newest_key or 0) + 1)
+        {**tokens, "before_key": before_key, "sample_size": SAMPLE_ROW_COUNT},
+    )
+    start_key = min(before_key, (keys["newest_key"] or 0) + 1)
     # A density is in rows per sort key. It is zero if the sample exhausted the token.
     densities = {
-        token: 0 if sample_key is None else SAMPLE_ROW_COUNT / (start_key - sample_key)
-        for token, sample_key in zip(tokens, sample_keys, strict=True)
+        token: 0 if keys[name] is None else SAMPLE_ROW_COUNT / (start_key - keys[name])
+        for name, token in tokens.items()
     }
 
     def get_density(term: Term) -> float:
@@ -68,6 +69,18 @@ def build_lookup_parameters(terms: list[Term]) -> dict[str, str]:
     for index, lookup in enumerate(lookup for term in terms for lookup in term.lookups):
         parameters[f"token_{index}"] = lookup.token
         parameters[f"pattern_{index}"] = lookup.pattern
+    return parameters
+
+
+def build_filter_parameters(query: ListingSearchQuery) -> dict[str, object]:
+    """Return a value for each of `COLUMN_FILTERS` that `query` sets."""
+    parameters: dict[str, object] = {}
+    if has_price_filter(query):
+        parameters.update(min_price=query.min_price_minor, max_price=query.max_price_minor)
+    if query.condition:
+        parameters["condition"] = query.condition
+    if query.category:
+        parameters["categories"] = query.category
     return parameters
 
 
@@ -94,21 +107,20 @@ def search_listings(
     probed_terms = [term for term in terms if term != plan.scanned_term and not term.has_column]
     ordered_terms = [plan.scanned_term, *probed_terms]
 
-    rows = context.session.execute(
-        select_matching_cards(tuple(len(term.lookups) for term in ordered_terms)),
+    filters = build_filter_parameters(query)
+    rows = fetch_json_rows(
+        context.session,
+        select_matching_cards(tuple(len(term.lookups) for term in ordered_terms), tuple(filters)),
         {
             **build_lookup_parameters(ordered_terms),
+            **filters,
             "user_id": user.id,
             "before_key": before_key,
             "min_key": plan.min_key,
-            "min_price": query.min_price_minor,
-            "max_price": query.max_price_minor,
-            "conditions": [query.condition] if query.condition else list(Condition),
-            "categories": query.category or list(Category),
             "row_limit": query.limit + 1,
         },
-    ).all()
-    next_key = rows[query.limit - 1].sort_key if len(rows) > query.limit else plan.min_key
-    visible_rows = [row for row in rows[: query.limit] if include_blocked or not row.is_blocked]
+    )
+    next_key = rows[query.limit - 1]["sort_key"] if len(rows) > query.limit else plan.min_key
+    visible_rows = [row for row in rows[: query.limit] if include_blocked or not row["is_blocked"]]
     next_cursor = encode_cursor([next_key]) if next_key else None
     return build_card_page(context.settings, visible_rows, next_cursor)

@@ -1,12 +1,8 @@
 """Builds the response bodies of listings."""
 
-from collections.abc import Iterable
-from typing import Any
-
-from sqlalchemy import Row
-
 from sorella.accounts.models import User
 from sorella.context import Context
+from sorella.core.json_rows import JsonRow
 from sorella.core.settings import Settings
 from sorella.listings.models import Listing, ListingState, SavedListing
 from sorella.listings.schemas import ListingCardPage, ListingResponse, ListingShop
@@ -36,13 +32,12 @@ def build_cover_url(settings: Settings, photo_ids: list[str]) -> str | None:
 
 
 def build_card_page(
-    settings: Settings, rows: Iterable[Row[*tuple[Any, ...]]], next_cursor: str | None
+    settings: Settings, rows: list[JsonRow], next_cursor: str | None
 ) -> ListingCardPage:
     """Build a page from `rows`, which include `CARD_COLUMNS`."""
-    cards = [
-        {**row._asdict(), "thumbnail_url": build_cover_url(settings, row.photo_ids)} for row in rows
-    ]
-    return ListingCardPage.model_validate({"items": cards, "next_cursor": next_cursor})
+    for row in rows:
+        row["thumbnail_url"] = build_cover_url(settings, row["photo_ids"])
+    return ListingCardPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 def build_listing_response(
