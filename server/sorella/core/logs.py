@@ -6,21 +6,21 @@ import sys
 import traceback
 
 import structlog
-from pymysql import MySQLError
-from sqlalchemy.exc import SQLAlchemyError
 from structlog.typing import EventDict, ExcInfo, Processor
 
 QUERY_STRING = re.compile(r"\?\S+")
+# Matched by name, because importing them would add 25 MB to gunicorn's master process.
+DATABASE_PACKAGES = ("pymysql.", "sqlalchemy.")
 
 
 def describe_error(error: BaseException) -> str:
     """Return the type and text of `error`. A database error's text can quote a row's values."""
     error_type = f"{type(error).__module__}.{type(error).__qualname__}"
-    if isinstance(error, MySQLError) and error.args and isinstance(error.args[0], int):
+    if not error_type.startswith(DATABASE_PACKAGES):
+        return f"{error_type}: {error}"
+    if error.args and isinstance(error.args[0], int):
         return f"{error_type}: error_code={error.args[0]}"
-    if isinstance(error, MySQLError | SQLAlchemyError):
-        return error_type
-    return f"{error_type}: {error}"
+    return error_type
 
 
 def format_exception(exc_info: ExcInfo) -> str:
