@@ -9,7 +9,7 @@ from sorella.badges import routes as badges_routes
 from sorella.claims import routes as claims_routes
 from sorella.context import Runtime, Services
 from sorella.core import limits
-from sorella.core.database import create_runtime_engine, create_session_factory
+from sorella.core.database import create_runtime_engine
 from sorella.core.settings import Settings
 from sorella.endpoints import close_context
 from sorella.error_handlers import register_error_handlers
@@ -46,8 +46,12 @@ BLUEPRINTS = [
 
 
 def create_runtime(settings: Settings, services: Services) -> Runtime:
-    engine = create_runtime_engine(settings)
-    return Runtime(create_session_factory(engine), settings, services)
+    return Runtime(
+        engine=create_runtime_engine(settings, is_autocommit=False),
+        read_engine=create_runtime_engine(settings, is_autocommit=True),
+        settings=settings,
+        services=services,
+    )
 
 
 def create_app(settings: Settings, services: Services) -> Flask:

@@ -7,7 +7,8 @@ layer may import this one.
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
-from sqlalchemy.orm import Session, sessionmaker
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session
 
 from sorella.accounts.code_sender import CodeSender
 from sorella.core.bulkhead import Bulkhead
@@ -49,10 +50,16 @@ class Context:
 class Runtime:
     """The scope of one process."""
 
-    session_factory: sessionmaker[Session]
+    engine: Engine
+    # Commits each statement by itself, which saves the round trip that ends a transaction.
+    read_engine: Engine
     settings: Settings
     services: Services
 
-    def create_context(self) -> Context:
-        """Return a context with a new session, which the caller must close."""
-        return Context(self.session_factory(), self.settings, self.services)
+    def create_context(self, *, is_read: bool = False) -> Context:
+        """Return a context with a new session, which the caller must close.
+
+        With `is_read` the session has no transaction, so it can neither lock nor roll back.
+        """
+        session = Session(self.read_engine if is_read else self.engine, expire_on_commit=False)
+        return Context(session, self.settings, self.services)

@@ -6,7 +6,7 @@ from copy import deepcopy
 from functools import wraps
 from typing import Any, NoReturn, cast, get_type_hints
 
-from flask import Response, current_app, g, request
+from flask import Response, current_app, g, has_request_context, request
 from pydantic import BaseModel, ValidationError
 from spectree import Response as ResponseSpec
 from spectree import SpecTree
@@ -67,7 +67,8 @@ def get_runtime() -> Runtime:
 def get_context() -> Context:
     """Return the context of the current request or command."""
     if "context" not in g:
-        g.context = get_runtime().create_context()
+        is_read = has_request_context() and request.method == "GET"
+        g.context = get_runtime().create_context(is_read=is_read)
     return cast(Context, g.context)
 
 
@@ -115,8 +116,8 @@ def define_endpoint(access: Access, *, status: int = 200) -> Callable[[View], Vi
 
     Parameters named `json`, `query`, `form` and `headers` are validated against their
     annotations, after `access` is checked. The return annotation is the response body; None
-    gives 204. A request other than GET commits when the function returns, and any request
-    rolls back when it raises.
+    gives 204. A GET runs without a transaction. Any other request commits when the function
+    returns, and rolls back when it raises.
     """
 
     def decorate_view(view: View) -> View:

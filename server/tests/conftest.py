@@ -105,10 +105,12 @@ def statements(runtime):
     def record_statement(_connection, _cursor, statement, *_):
         recorded_statements.append(statement)
 
-    engine = runtime.session_factory.kw["bind"]
-    event.listen(engine, "before_cursor_execute", record_statement)
+    engines = (runtime.engine, runtime.read_engine)
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
     yield recorded_statements
-    event.remove(engine, "before_cursor_execute", record_statement)
+    for engine in engines:
+        event.remove(engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

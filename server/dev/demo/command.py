@@ -21,7 +21,7 @@ FEATURED_MEMBERS = {"Buyer": "amira", "Seller": "noor", "Staff": "maya"}
 
 
 def has_accounts() -> bool:
-    with create_dev_app().extensions["sorella"].session_factory() as session:
+    with create_dev_app().extensions["sorella"].create_context().session as session:
         return session.scalar(select(User.id).limit(1)) is not None
 
 
@@ -43,7 +43,7 @@ def seed_database() -> None:
     try:
         seed_marketplace(app, photo_directory=photo_directory)
     except BaseException:
-        with runtime.session_factory() as session:
+        with runtime.create_context().session as session:
             delete_all_rows(session)
         runtime.services.state.clear()
         shutil.rmtree(runtime.settings.media_directory, ignore_errors=True)

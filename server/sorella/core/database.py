@@ -24,14 +24,16 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column, sessionmaker
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
 from sorella.core.settings import Settings
 
 # The database ends a session that is idle for longer, which frees the locks of a vanished host.
 IDLE_SESSION_TIMEOUT_SECONDS = 300
-# At least gunicorn's threads. Connections are opened only as they are needed.
-POOL_SIZE = 30
+# Connections are opened only as they are needed.
+TRANSACTION_POOL_SIZE = 20
+# Reads are bound by Python, so more threads at once would only contend for the GIL.
+READ_POOL_SIZE = 4
 POOL_RECYCLE_SECONDS = 240
 
 # Column types of `Base.type_annotation_map`. The numbers are the width in characters and bits.
@@ -99,14 +101,17 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="mysql+pymysql")
 
 
-def create_database_engine(database_url: str, **connect_arguments: object) -> Engine:
+def create_database_engine(
+    database_url: str, *, is_autocommit: bool = False, **connect_arguments: object
+) -> Engine:
     """Return an engine that sets no limit on a statement's duration, as migrations need."""
     return create_engine(
         parse_database_url(database_url),
-        isolation_level="READ COMMITTED",
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=is_autocommit,
         connect_args={"charset": "utf8mb4", "connect_timeout": 5, **connect_arguments},
         json_deserializer=from_json,
-        pool_size=POOL_SIZE,
+        pool_size=READ_POOL_SIZE if is_autocommit else TRANSACTION_POOL_SIZE,
         # An overflow connection is closed after one use, and opening one costs 40 ms of CPU.
         max_overflow=0,
         # Closing a session or a connection has already rolled its transaction back.
@@ -118,10 +123,11 @@ def create_database_engine(database_url: str, **connect_arguments: object) -> En
     )
 
 
-def create_runtime_engine(settings: Settings) -> Engine:
-    """Return the engine of the API and the worker, on which every wait has a timeout."""
+def create_runtime_engine(settings: Settings, *, is_autocommit: bool) -> Engine:
+    """Return an engine of the API and the worker, on which every wait has a timeout."""
     return create_database_engine(
         settings.database_url.get_secret_value(),
+        is_autocommit=is_autocommit,
         read_timeout=settings.database_timeout_seconds,
         write_timeout=settings.database_timeout_seconds,
         init_command=(
@@ -130,10 +136,6 @@ def create_runtime_engine(settings: Settings) -> Engine:
             f"wait_timeout = {IDLE_SESSION_TIMEOUT_SECONDS}"
         ),
     )
-
-
-def create_session_factory(engine: Engine) -> sessionmaker[Session]:
-    return sessionmaker(engine, expire_on_commit=False)
 
 
 def close_session(session: Session) -> None:

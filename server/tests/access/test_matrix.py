@@ -31,6 +31,23 @@ def test_each_role_gets_its_outcome(marketplace, request_name):
     assert outcomes == ACCESS_MATRIX[request_name]
 
 
+def test_no_get_request_locks_a_row(marketplace, statements):
+    """A GET has no transaction, so its lock would end with the statement."""
+    allowed_roles = {
+        request_name: role
+        for request_name, outcomes in ACCESS_MATRIX.items()
+        for role in ROLES
+        if request_name.startswith("GET") and outcomes[role] == "ok"
+    }
+    for request_name, role in allowed_roles.items():
+        marketplace.prepare_state(role)
+        statements.clear()
+
+        send_sample(marketplace, role, request_name)
+
+        assert [sql for sql in statements if "FOR UPDATE" in sql] == [], request_name
+
+
 def test_matrix_lists_exactly_the_production_routes(settings, services):
     routes = {
         f"{method} {rule.rule}".replace("<", "{").replace(">", "}")

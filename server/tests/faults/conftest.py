@@ -20,7 +20,8 @@ def create_test_app(context):
 
     yield create_app_with
     for app in apps:
-        app.extensions["sorella"].session_factory.kw["bind"].dispose()
+        app.extensions["sorella"].engine.dispose()
+        app.extensions["sorella"].read_engine.dispose()
 
 
 @pytest.fixture

@@ -48,9 +48,7 @@ def test_deadlock_victim_writes_nothing_and_can_retry(
     expected_tables = dump_tables(context)
     has_locked_members = threading.Event()
 
-    @event.listens_for(
-        app.extensions["sorella"].session_factory.kw["bind"], "before_cursor_execute"
-    )
+    @event.listens_for(app.extensions["sorella"].engine, "before_cursor_execute")
     def detect_order_lock(_connection, _cursor, statement, *_):
         if "FOR UPDATE" in statement:
             has_locked_members.set()

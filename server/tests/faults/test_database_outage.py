@@ -25,7 +25,7 @@ def relayed_app(create_test_app, relayed_database_url):
 
 @pytest.fixture
 def engine(relayed_app):
-    return relayed_app.extensions["sorella"].session_factory.kw["bind"]
+    return relayed_app.extensions["sorella"].engine
 
 
 @pytest.fixture
@@ -122,13 +122,13 @@ def test_worker_resumes_a_refund_that_it_could_not_commit(
     assert list_applied_amounts(context, "refund") == [5500]
 
 
-def test_outage_after_the_last_read_keeps_the_response(
+def test_outage_during_the_rollback_keeps_the_refusal(
     context, relayed_app, engine, database_relay, buyer
 ):
     client = ApiClient(relayed_app, context, buyer)
     event.listen(engine, "rollback", lambda _connection: database_relay.cut_connections())
 
-    assert client.get("/listings").status_code == 200
+    assert client.post("/orders/unknown/confirm").status_code == 404
 
 
 def test_health_follows_the_database(relayed_app, database_relay):

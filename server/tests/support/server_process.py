@@ -6,6 +6,7 @@ from dataclasses import replace
 
 import requests
 from sqlalchemy import event
+from sqlalchemy.orm import Session
 from werkzeug.serving import make_server
 
 from dev.fakes.gateway import FakePaymentGateway
@@ -53,7 +54,7 @@ def serve_api(settings, state_directory, pause_point, connection):
     services = create_fake_services(state_directory, settings.public_url)
     gateway = PausingGateway(services.state, settings.public_url, pause_point, connection)
     app = create_app(settings, replace(services, payment_gateway=gateway))
-    event.listen(app.extensions["sorella"].session_factory, "before_commit", gateway.handle_commit)
+    event.listen(Session, "before_commit", gateway.handle_commit)
     server = make_server("127.0.0.1", 0, app, threaded=True)
     connection.send(server.port)
     server.serve_forever()
