@@ -16,9 +16,16 @@ TOKEN_IDLE_LIFETIME = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
 SELECT_TOKEN_USER = (
-    select_json_rows(User.id, User.role, User.verification, SessionToken.last_used_at)
+    select_json_rows(
+        User.id,
+        User.role,
+        User.verification,
+        User.display_name,
+        User.created_at,
+        SessionToken.last_used_at,
+    )
     .join_from(SessionToken, User)
-    .where(SessionToken.token_hash == bindparam("token_hash"))
+    .where(SessionToken.token_hash == bindparam("token_hash"), User.deleted_at.is_(None))
 )
 
 
@@ -35,9 +42,14 @@ def issue_token(context: Context, user: User) -> str:
 
 
 def attach_user(context: Context, row: JsonRow) -> User:
-    """Return the user of `row`. The first read of any other column loads the rest together."""
+    """Return the user of `row`. Reading one of her contact details loads them all."""
     user = User(
-        id=row["id"], role=Role(row["role"]), verification=VerificationStatus(row["verification"])
+        id=row["id"],
+        role=Role(row["role"]),
+        verification=VerificationStatus(row["verification"]),
+        display_name=row["display_name"],
+        created_at=parse_json_time(row["created_at"]),
+        deleted_at=None,
     )
     make_transient_to_detached(user)
     context.session.add(user)
