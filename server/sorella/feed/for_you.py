@@ -10,6 +10,7 @@ from typing import Annotated, NamedTuple
 from pydantic import Field, TypeAdapter
 from sqlalchemy import Select, bindparam, case, select, tuple_, union_all
 
+from sorella.accounts.blocks import select_blocked_user_ids
 from sorella.accounts.models import Address, User
 from sorella.context import Context
 from sorella.core.json_rows import JsonRow, fetch_json_rows, select_json_rows
@@ -19,7 +20,7 @@ from sorella.listings.schemas import ListingCardPage
 from sorella.listings.search import MAX_SORT_KEY, SortKey
 from sorella.listings.search_index import build_city_token
 from sorella.listings.serialization import CARD_COLUMNS, build_card_page
-from sorella.listings.visibility import IS_SHOP_BLOCKED, USER_ID
+from sorella.listings.visibility import USER_ID
 from sorella.orders.models import Order
 from sorella.shops.models import Shop
 
@@ -68,18 +69,21 @@ def select_ranked_cards() -> Select[JsonRow]:
         + case((Listing.category.in_(bindparam("categories")), CATEGORY_BOOST), else_=0)
         + case((is_in_city, CITY_BOOST), else_=0)
     )
+    # The database builds this set once, where a join would read a shop for each candidate.
+    hidden_owners = union_all(
+        select(USER_ID.label("id")), *select_blocked_user_ids(USER_ID).selects
+    ).subquery()
+    hidden_shop_ids = select(Shop.id).join(hidden_owners, Shop.owner_id == hidden_owners.c.id)
     # Below the cursor's rank, at most MAX_BOOST listings were boosted into earlier pages, and at
     # most MAX_BOOST older ones can overtake this page. No listing beyond those can be in it.
     candidates = (
         select(Listing.sort_key, rank.label("feed_rank"))
         .prefix_with("STRAIGHT_JOIN")
         .with_hint(Listing, "FORCE INDEX (ix_listings_state_sort_key)")
-        .join(Listing.shop)
         .where(
             Listing.state == ListingState.ACTIVE,
             Listing.sort_key <= bindparam("rank"),
-            Shop.owner_id != USER_ID,
-            ~IS_SHOP_BLOCKED,
+            Listing.shop_id.not_in(hidden_shop_ids),
         )
         .order_by(Listing.sort_key.desc())
         .limit(bindparam("candidate_limit"))

@@ -13,6 +13,6 @@ def count_waiting_orders_by_shop(context: Context) -> dict[str, int]:
         select(Shop.id, func.count())
         .join(Order, Order.seller_id == Shop.owner_id)
         .where(Shop.managed_status == ManagedStatus.ACTIVE, Order.state == OrderState.PAID)
-        .group_by(Shop.id)
+        .group_by(Shop.owner_id, Shop.id)
     )
     return dict(rows.all())

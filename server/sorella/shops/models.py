@@ -17,7 +17,10 @@ class ManagedStatus(enum.StrEnum):
 
 class Shop(Entity):
     __tablename__ = "shops"
-    __table_args__ = (Index(None, "managed_status", "managed_requested_at"),)
+    __table_args__ = (
+        Index(None, "managed_status", "managed_requested_at"),
+        Index(None, "managed_status", "owner_id"),
+    )
 
     owner_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), unique=True)
     name: Mapped[str] = mapped_column(String(limits.MAX_SHOP_NAME_LENGTH))
