@@ -12,7 +12,6 @@ module.exports = api => {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
       ['transform-inline-environment-variables', { include: ['SORELLA_API_URL'] }],
-      '@babel/plugin-transform-export-namespace-from',
       'react-native-worklets/plugin',
     ],
   };
