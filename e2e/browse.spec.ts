@@ -1,4 +1,5 @@
 import { restartApp } from './support/device';
+import { swipeLeft } from './support/gestures';
 import { getCard, getHeart } from './support/listings';
 import { createListing, createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
@@ -53,10 +54,7 @@ test('a swipe shows the next photo and a tap enlarges it', async ({ api, openApp
   const firstPhoto = getButton(page, 'Enlarge photo 1 of 2');
   await expect(firstPhoto.locator('img')).toHaveCount(1);
 
-  await firstPhoto.hover({ position: { x: 340, y: 250 } });
-  await page.mouse.down();
-  await page.mouse.move(40, 250, { steps: 15 });
-  await page.mouse.up();
+  await swipeLeft(firstPhoto);
   await expect(page.getByText('2 / 2')).toBeVisible();
   await getButton(page, 'Enlarge photo 2 of 2').click();
 

@@ -1,5 +1,6 @@
 import { addPhotos, CLAIM_TEXT, createClaim, fillClaimForm } from './support/claims';
 import { restartApp } from './support/device';
+import { swipeLeft } from './support/gestures';
 import { createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
 
@@ -107,10 +108,7 @@ test('evidence opens full screen, where it swipes and zooms', async ({ api, open
   const firstPhoto = page.getByRole('img', { name: 'Photo 1 of 2', exact: true });
   await expect(firstPhoto.locator('img')).toHaveCount(1);
 
-  await firstPhoto.hover({ position: { x: 360, y: 400 } });
-  await page.mouse.down();
-  await page.mouse.move(30, 400, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(firstPhoto);
   await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
   await page.mouse.dblclick(195, 400, { delay: 30 });
 
