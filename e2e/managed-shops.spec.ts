@@ -95,7 +95,7 @@ test('switching off ends the access of staff who have the shop open', async ({ a
 
   await chooseRowAction(staffPage, 'Floral sundress', 'Pause');
 
-  await expect(staffPage.getByText('No longer available')).toBeVisible();
+  await expect(staffPage.getByText('We can’t find this')).toBeVisible();
   expect((await api.get(`/listings/${listing.id}`, seller)).state).toBe('active');
 });
 

@@ -67,7 +67,7 @@ export function Button({
         icon && <Icon name={icon} size={20} color={foreground} />
       )}
       <Text
-        variant={size === 'compact' ? 'bodyStrong' : 'button'}
+        variant={size === 'compact' ? 'compactButton' : 'button'}
         color={foreground}
         align="center"
         style={styles.label}

@@ -3,7 +3,7 @@ import { type ReactNode, useContext } from 'react';
 
 import { getErrorCode, getErrorMessage } from '../../data/api/ApiError';
 import { useIsOnline } from '../../data/api/connection';
-import { createStylesHook, spacing } from '../theme';
+import { createStylesHook, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { Column } from './Stack';
 import { StatusHero, type StatusHeroProps } from './StatusHero';
@@ -14,12 +14,14 @@ interface Props extends StatusHeroProps {
   action?: { label: string; onPress(): void; isBusy?: boolean };
 }
 
-export function EmptyState({ illustration, action, ...heroProps }: Props) {
+export function EmptyState({ illustration, icon, action, ...heroProps }: Props) {
   const styles = useStyles();
+  // Large text needs the picture's space to keep the action on screen.
+  const hasPicture = !useTheme().isLargeText || !action;
   return (
     <Column gap="md" align="center" style={styles.state}>
-      {illustration}
-      <StatusHero {...heroProps} />
+      {hasPicture && illustration}
+      <StatusHero icon={hasPicture ? icon : undefined} {...heroProps} />
       {action && <Button {...action} style={styles.button} />}
     </Column>
   );
@@ -35,7 +37,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
         icon="wifi-off"
         tone="neutral"
         title="You’re offline"
-        message="This will load as soon as you’re connected again."
+        message="This will load once you’re back online."
       />
     );
   }
@@ -44,7 +46,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
       <EmptyState
         icon="search-x"
         tone="neutral"
-        title="No longer available"
+        title="We can’t find this"
         message={getErrorMessage(error)}
         action={navigation && { label: 'Go back', onPress: () => navigation.goBack() }}
       />
@@ -64,8 +66,8 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
 const useStyles = createStylesHook(({ isLargeText }) => ({
   state: {
     flexGrow: 1,
-    paddingHorizontal: spacing.lg,
-    paddingTop: isLargeText ? spacing.lg : 80,
+    paddingHorizontal: isLargeText ? 0 : spacing.lg,
+    paddingTop: isLargeText ? spacing.sm : 80,
     paddingBottom: spacing.xxl,
   },
   button: { paddingHorizontal: spacing.xxl },

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-interface Props {
+export interface HeaderProps {
   title: string;
   /** `close` is for a form that slides up. */
   leading?: 'back' | 'close';
@@ -16,8 +16,9 @@ interface Props {
 }
 
 /** The header of a pushed screen. */
-export function Header({ title, leading = 'back', trailing }: Props) {
+export function Header({ title, leading = 'back', trailing }: HeaderProps) {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   return (
     <Row style={styles.header}>
       <IconButton
@@ -29,7 +30,7 @@ export function Header({ title, leading = 'back', trailing }: Props) {
         variant="headerTitle"
         role="heading"
         align="center"
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         style={styles.title}
       >
         {title}
@@ -40,7 +41,7 @@ export function Header({ title, leading = 'back', trailing }: Props) {
 }
 
 /** The header of a tab. */
-export function LargeHeader({ title, trailing }: Omit<Props, 'leading'>) {
+export function LargeHeader({ title, trailing }: Omit<HeaderProps, 'leading'>) {
   return (
     <Row style={styles.largeHeader}>
       <Text variant="display" role="heading" style={styles.title}>

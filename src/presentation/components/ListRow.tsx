@@ -44,7 +44,7 @@ export function ListRow({
   ) : null;
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Column style={styles.text}>
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {label}

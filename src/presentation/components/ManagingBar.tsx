@@ -9,7 +9,7 @@ export function ManagingBar({ shopName }: { shopName: string }) {
   return (
     <Row gap="sm" justify="center" style={styles.bar}>
       <Icon name="hand-heart" size={16} color="primary" />
-      <Text variant="label" color="primary" numberOfLines={2} style={styles.label}>
+      <Text variant="barLabel" color="primary" numberOfLines={2} style={styles.label}>
         Managing {shopName}
       </Text>
     </Row>

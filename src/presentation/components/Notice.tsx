@@ -16,7 +16,8 @@ export interface NoticeProps extends PropsWithChildren {
 
 /** A tinted message. A `danger` notice is announced to screen readers. */
 export function Notice({ tone, icon, title, message, children }: NoticeProps) {
-  const backgroundColor = useTheme().colors[`${tone}Soft`];
+  const { colors, isLargeText } = useTheme();
+  const backgroundColor = colors[`${tone}Soft`];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
@@ -26,7 +27,7 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps) {
       align="flex-start"
       style={[styles.notice, { backgroundColor }]}
     >
-      <Icon name={icon} color={tone} />
+      {!isLargeText && <Icon name={icon} color={tone} />}
       <Column flex={1} justify="center" style={styles.content}>
         {title ? (
           <Text variant="bodyStrong" color={tone}>

@@ -9,7 +9,7 @@ export function OfflineBanner() {
   return useIsOnline() ? null : (
     <Row role="status" aria-live="polite" gap="sm" justify="center" style={styles.banner}>
       <Icon name="wifi-off" size={16} color="onBrand" />
-      <Text variant="label" color="onBrand">
+      <Text variant="barLabel" color="onBrand">
         Offline
       </Text>
     </Row>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, radii, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -25,6 +25,7 @@ export function OptionCard({
   onPress,
 }: Props) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Touchable
       role={role}
@@ -32,7 +33,7 @@ export function OptionCard({
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      {icon && <Icon name={icon} color="primary" />}
+      {icon && !isLargeText && <Icon name={icon} color="primary" />}
       <Column flex={1}>
         <Text variant="bodyStrong">{label}</Text>
         {description ? (

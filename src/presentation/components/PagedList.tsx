@@ -11,12 +11,15 @@ import { useScrollEdge } from '../hooks/useScrollEdge';
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { QueryPlaceholder } from './QueryPlaceholder';
+import { SectionPlaceholder } from './SectionPlaceholder';
 import { RowsSkeleton } from './Skeleton';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   emptyState: ReactElement;
   skeleton?: ReactElement;
+  /** Names a list that is one part of a screen, for its `SectionPlaceholder`. */
+  sectionSubject?: string;
 }
 
 function RowGap() {
@@ -28,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
   skeleton = <RowsSkeleton />,
+  sectionSubject,
   contentContainerStyle,
   ...listProps
 }: Props<Item>) {
@@ -52,7 +56,13 @@ export function PagedList<Item extends { id: string }>({
     if (data && !hasNextPage) {
       return emptyState;
     }
-    return <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>;
+    return sectionSubject ? (
+      <SectionPlaceholder query={query} subject={sectionSubject}>
+        {skeleton}
+      </SectionPlaceholder>
+    ) : (
+      <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>
+    );
   }
 
   function renderFooter() {

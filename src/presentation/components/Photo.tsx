@@ -30,6 +30,7 @@ interface ImageProps extends Pick<Props, 'fit' | 'onLoad'> {
 }
 
 function FadingImage({ uri, fit, onLoad }: ImageProps) {
+  const styles = useStyles();
   const [hasFailed, setHasFailed] = useState(false);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -52,6 +53,7 @@ function FadingImage({ uri, fit, onLoad }: ImageProps) {
         onLoad={handleLoad}
         onError={() => setHasFailed(true)}
       />
+      {fit === 'cover' && <View style={styles.tint} />}
     </Animated.View>
   );
 }
@@ -98,4 +100,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.neutralSoft,
   },
+  // Gives a photo with a white background an edge on a white screen.
+  tint: { ...StyleSheet.absoluteFill, backgroundColor: colors.photoTint },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getErrorCode } from '../../data/api/ApiError';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
-import { Header } from './Header';
+import { Header, type HeaderProps } from './Header';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { type FrameProps, Screen } from './Screen';
 import { DetailSkeleton } from './Skeleton';
@@ -12,6 +12,7 @@ interface Props<Data> {
   query: UseQueryResult<Data>;
   /** The header's title until the data arrives. */
   title: string;
+  leading?: HeaderProps['leading'];
   background?: FrameProps['background'];
   skeleton?: ReactNode;
   /** Renders the whole loaded screen, normally a `Screen`. */
@@ -22,6 +23,7 @@ interface Props<Data> {
 export function QueryScreen<Data>({
   query,
   title,
+  leading,
   background = 'grouped',
   skeleton = <DetailSkeleton />,
   children,
@@ -31,7 +33,7 @@ export function QueryScreen<Data>({
     return children(query.data);
   }
   return (
-    <Screen header={<Header title={title} />} background={background}>
+    <Screen header={<Header title={title} leading={leading} />} background={background}>
       <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>
     </Screen>
   );

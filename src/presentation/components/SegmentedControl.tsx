@@ -34,7 +34,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
+              <Text
+                variant="barLabel"
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+                align="center"
+              >
                 {options[option]}
               </Text>
             </View>

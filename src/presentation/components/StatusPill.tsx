@@ -19,7 +19,11 @@ export function StatusPill({ label, tone, icon }: StatusPillProps) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption" color={color} style={styles.label}>
+      <Text
+        variant={tone === 'overlay' ? 'photoLabel' : 'caption'}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -5,6 +5,8 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+const MARKER_SIZE = 22;
+
 export interface TimelineStep {
   label: string;
   time?: string;
@@ -60,10 +62,12 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, isDark, isLargeText }) => ({
+const useStyles = createStylesHook(({ colors, isDark, isLargeText, typography }) => ({
   marker: {
-    width: 22,
-    height: 22,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    // Centers the marker on the label's first line at any text size.
+    marginTop: (typography.body.lineHeight! - MARKER_SIZE) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

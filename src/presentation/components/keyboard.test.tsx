@@ -34,7 +34,11 @@ describe.each([
       screen: screenName,
       params: { orderId: 'order-1' },
       user: { ...MEMBER, verification: screenName === 'Verification' ? 'none' : 'approved' },
-      routes: { 'GET /orders/order-1': DELIVERED_PURCHASE, 'GET /addresses': EMPTY_PAGE },
+      routes: {
+        'GET /orders/order-1': DELIVERED_PURCHASE,
+        'GET /addresses': EMPTY_PAGE,
+        'GET /shops/mine/earnings': { payoutAccountLastFour: null },
+      },
     }),
   );
 

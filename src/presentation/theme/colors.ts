@@ -5,6 +5,7 @@ const CONSTANT_PALETTE = {
   brandOverlay: 'rgba(255, 255, 255, 0.16)',
   /** Labels and buttons that float on a photo. */
   photoOverlay: 'rgba(255, 255, 255, 0.94)',
+  photoTint: 'rgba(21, 17, 43, 0.04)',
   onPhotoOverlay: '#15112B',
   scrim: 'rgba(14, 11, 30, 0.5)',
   viewerBackground: '#000000',

@@ -22,7 +22,7 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues> }) 
         control={control}
         name="label"
         label="Address name"
-        placeholder="Home, Work, Studio"
+        placeholder="Home or Work"
         autoCapitalize="words"
         {...focusNext('line1')}
       />

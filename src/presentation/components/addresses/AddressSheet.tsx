@@ -15,7 +15,7 @@ import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { OfflineHint } from '../Offline';
 import { OptionCard } from '../OptionCard';
-import { QueryPlaceholder } from '../QueryPlaceholder';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 import { Sheet } from '../Sheet';
 import { RowsSkeleton } from '../Skeleton';
 import { Column } from '../Stack';
@@ -98,9 +98,9 @@ function AddressChooser({
 
   if (!addresses) {
     return (
-      <QueryPlaceholder query={query}>
-        <RowsSkeleton rowCount={2} />
-      </QueryPlaceholder>
+      <SectionPlaceholder query={query} subject="your addresses" isOutlined>
+        <RowsSkeleton rowCount={2} leading="icon" />
+      </SectionPlaceholder>
     );
   }
   if (isAdding || addresses.length === 0) {

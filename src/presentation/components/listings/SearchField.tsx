@@ -5,7 +5,7 @@ import { useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputStyles } from '../TextField';
-import { SEARCH_PLACEHOLDER, SearchPill } from './SearchPill';
+import { SearchPill, useSearchPlaceholder } from './SearchPill';
 
 interface Props extends Pick<
   TextInputProps,
@@ -15,7 +15,7 @@ interface Props extends Pick<
   onChangeText(text: string): void;
 }
 
-export function SearchField(props: Props) {
+export function SearchField({ placeholder, ...props }: Props) {
   const { colors } = useTheme();
   return (
     <SearchPill>
@@ -23,7 +23,7 @@ export function SearchField(props: Props) {
       <TextInput
         role="searchbox"
         aria-label="Search listings"
-        placeholder={SEARCH_PLACEHOLDER}
+        placeholder={useSearchPlaceholder(placeholder)}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         allowFontScaling={false}

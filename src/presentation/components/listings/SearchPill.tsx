@@ -1,9 +1,12 @@
 import type { PropsWithChildren } from 'react';
 
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 import { Row } from '../Stack';
 
-export const SEARCH_PLACEHOLDER = 'Search dresses, cakes, books';
+/** Returns `placeholder`, or a single word at a text size where it would not fit. */
+export function useSearchPlaceholder(placeholder = 'Search dresses, cakes, books'): string {
+  return useTheme().isLargeText ? 'Search' : placeholder;
+}
 
 /** The outline around the search field, and around the button that stands for it on Home. */
 export function SearchPill({ children }: PropsWithChildren) {

@@ -2,7 +2,7 @@ import { listPageItems, type PagedQuery } from '../../../data/queries/pagination
 import { formatDayAndTime } from '../../../domain/dates';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../Button';
-import { QueryPlaceholder } from '../QueryPlaceholder';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { MessageBubble } from './MessageBubble';
@@ -14,9 +14,9 @@ const SIDE_LABELS = { buyer: 'Buyer', seller: 'Seller' };
 export function Transcript({ query }: { query: PagedQuery<Schemas['TranscriptMessage']> }) {
   if (!query.data) {
     return (
-      <QueryPlaceholder query={query}>
+      <SectionPlaceholder query={query} subject="their messages" isOutlined>
         <MessagesSkeleton />
-      </QueryPlaceholder>
+      </SectionPlaceholder>
     );
   }
   const messages = listPageItems(query.data).reverse();

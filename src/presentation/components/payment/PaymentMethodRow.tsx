@@ -1,11 +1,12 @@
 import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 
 import type { usePaymentMethodQuery } from '../../../data/queries/orders';
+import { sizes, spacing, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
+import { SectionPlaceholder } from '../SectionPlaceholder';
 import { useShowToast } from '../Toast';
-import { sizes, spacing, useTheme } from '../../theme';
 
 interface Props {
   query: ReturnType<typeof usePaymentMethodQuery>;
@@ -44,17 +45,6 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
         />
       );
     }
-    if (query.isError || query.isPaused) {
-      return (
-        <ListRow
-          icon="refresh-cw"
-          label="We couldn’t load your payment method"
-          description="Tap to try again."
-          hasChevron={false}
-          onPress={query.refetch}
-        />
-      );
-    }
     return (
       <ListRow
         icon="credit-card"
@@ -66,7 +56,14 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
     );
   }
 
-  return <RowGroup isOutlined>{renderRow()}</RowGroup>;
+  const card = <RowGroup isOutlined>{renderRow()}</RowGroup>;
+  return method ? (
+    card
+  ) : (
+    <SectionPlaceholder query={query} subject="your payment method" isOutlined>
+      {card}
+    </SectionPlaceholder>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -41,7 +41,7 @@ export function UploadCard({
       ) : (
         <Icon name={icon} size={isCompact ? 22 : 30} color="primary" />
       )}
-      <Text variant={isCompact ? 'tabLabel' : 'bodyStrong'} color="primary" align="center">
+      <Text variant={isCompact ? 'photoLabel' : 'compactButton'} color="primary" align="center">
         {label}
       </Text>
     </Touchable>

@@ -23,6 +23,7 @@ import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { FormSkeleton } from '../../components/Skeleton';
 import { Toggle } from '../../components/Toggle';
 import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import type { ScreenProps } from '../../navigation/routes';
@@ -134,7 +135,12 @@ function AddressForm({ addresses, addressId }: { addresses: Address[]; addressId
 
 export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>) {
   return (
-    <QueryScreen query={useAddressesQuery()} title="Address">
+    <QueryScreen
+      query={useAddressesQuery()}
+      title={route.params?.addressId ? 'Edit address' : 'New address'}
+      background="plain"
+      skeleton={<FormSkeleton fieldCount={5} />}
+    >
       {addresses => <AddressForm addresses={addresses} addressId={route.params?.addressId} />}
     </QueryScreen>
   );

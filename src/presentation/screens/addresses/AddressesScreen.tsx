@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { RowGroupSkeleton } from '../../components/Skeleton';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -34,7 +34,11 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
     </>
   );
   return (
-    <QueryScreen query={query} title="Addresses" skeleton={<RowsSkeleton rowCount={2} />}>
+    <QueryScreen
+      query={query}
+      title="Addresses"
+      skeleton={<RowGroupSkeleton rowCount={3} leading="icon" />}
+    >
       {addresses => (
         <Screen
           header={<Header title="Addresses" />}

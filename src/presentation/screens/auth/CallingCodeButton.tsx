@@ -7,8 +7,10 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Sheet } from '../../components/Sheet';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Row } from '../../components/Stack';
 import { StatusHero } from '../../components/StatusHero';
+import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
@@ -24,7 +26,14 @@ function RegionRows({ region, onChange, searchText }: Props & { searchText: stri
   if (!query.data) {
     return (
       <QueryPlaceholder query={query}>
-        <RowsSkeleton />
+        <Skeleton>
+          {Array.from({ length: 10 }, (_, index) => (
+            <Row key={index} justify="space-between" style={styles.placeholder}>
+              <SkeletonBlock width="45%" height={14} />
+              <SkeletonBlock width={36} height={14} />
+            </Row>
+          ))}
+        </Skeleton>
       </QueryPlaceholder>
     );
   }
@@ -41,7 +50,7 @@ function RegionRows({ region, onChange, searchText }: Props & { searchText: stri
       key={match.region}
       label={match.name}
       value={`+${match.callingCode}`}
-      trailing={match.region === region && <Icon name="check" size={18} color="primary" />}
+      trailing={match.region === region && <StatusPill tone="primary" label="Selected" />}
       hasChevron={false}
       onPress={() => onChange(match.region)}
     />
@@ -96,6 +105,7 @@ export function CallingCodeButton({ region, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { paddingVertical: spacing.md },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -22,7 +22,7 @@ import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { CheckoutItem } from './CheckoutItem';
 import { useCheckout } from './useCheckout';
 
@@ -31,6 +31,7 @@ interface Props extends Pick<ScreenProps<'Checkout'>, 'navigation'> {
 }
 
 export function CheckoutForm({ listing, navigation }: Props) {
+  const { isLargeText } = useTheme();
   const isOnline = useIsOnline();
   const { shippingMinor } = useConfig();
   const addressesQuery = useAddressesQuery();
@@ -41,6 +42,7 @@ export function CheckoutForm({ listing, navigation }: Props) {
 
   const addresses = addressesQuery.data ?? [];
   const address = addresses.find(({ id }) => id === addressId) ?? addresses.at(0);
+  const missingAddressLabel = addressesQuery.data ? 'Add a delivery address' : 'Delivery address';
   const quantity = Math.min(chosenQuantity, Math.max(listing.quantity, 1));
   const totalMinor = listing.priceMinor * quantity + shippingMinor;
   const amounts = order ?? { itemMinor: listing.priceMinor, quantity, shippingMinor, totalMinor };
@@ -98,12 +100,12 @@ export function CheckoutForm({ listing, navigation }: Props) {
       <RowGroup>
         <ListRow
           icon="map-pin"
-          label={address ? `Deliver to ${address.label}` : 'Add a delivery address'}
+          label={address ? `Deliver to ${address.label}` : missingAddressLabel}
           description={address && formatAddress(address)}
           onPress={() => setOpenSheet('address')}
         />
         <Row gap="md" style={styles.privacyNote}>
-          <Icon name="eye-off" color="textMuted" />
+          {!isLargeText && <Icon name="eye-off" color="textMuted" />}
           <Text variant="small" color="textMuted" style={styles.privacyText}>
             The seller never sees your address.
           </Text>

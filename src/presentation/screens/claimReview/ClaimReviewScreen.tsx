@@ -15,6 +15,7 @@ import { ClaimTranscript } from '../../components/messages/ClaimTranscript';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import type { ScreenProps } from '../../navigation/routes';
@@ -107,7 +108,7 @@ function LoadedReview({
 export function ClaimReviewScreen({ route }: ScreenProps<'ClaimReview'>) {
   const query = useClaimReviewQuery(route.params.claimId, { isPolling: useIsFocused() });
   return (
-    <QueryScreen query={query} title="Claim">
+    <QueryScreen query={query} title="Claim" skeleton={<ComparisonSkeleton />}>
       {review => <LoadedReview key={review.id} review={review} onRefresh={query.refetch} />}
     </QueryScreen>
   );

@@ -13,6 +13,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { StatusSkeleton } from '../../components/Skeleton';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
@@ -47,7 +48,7 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
   const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
   const formatMoney = useFormatMoney();
   return (
-    <QueryScreen query={query} title="Claim">
+    <QueryScreen query={query} title="Claim" skeleton={<StatusSkeleton />}>
       {claim => (
         <Screen
           header={<Header title={claim.role === 'buyer' ? 'Your claim' : 'Buyer’s claim'} />}

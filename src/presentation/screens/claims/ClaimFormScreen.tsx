@@ -3,6 +3,7 @@ import { CLAIM_DRAFT_PREFIX } from '../../../domain/claimForm';
 import { QueryScreen } from '../../components/QueryScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClaimForm } from './ClaimForm';
+import { ClaimFormSkeleton } from './ClaimFormSkeleton';
 import { ClosedForm } from './ClosedForm';
 
 const TITLE = 'Report a problem';
@@ -16,7 +17,13 @@ export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>)
   }
 
   return (
-    <QueryScreen query={useOrderQuery(orderId)} title={TITLE} background="plain">
+    <QueryScreen
+      query={useOrderQuery(orderId)}
+      title={TITLE}
+      leading="close"
+      background="plain"
+      skeleton={<ClaimFormSkeleton rowCount={3} />}
+    >
       {order => {
         const { claimId } = order;
         if (claimId) {

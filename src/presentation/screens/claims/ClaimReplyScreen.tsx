@@ -16,6 +16,7 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
+import { ClaimFormSkeleton } from './ClaimFormSkeleton';
 import { ClosedForm } from './ClosedForm';
 import { DraftHeader } from './DraftHeader';
 import { SubmitFooter } from './SubmitFooter';
@@ -86,7 +87,13 @@ export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'
   }
 
   return (
-    <QueryScreen query={query} title={TITLE} background="plain">
+    <QueryScreen
+      query={query}
+      title={TITLE}
+      leading="close"
+      background="plain"
+      skeleton={<ClaimFormSkeleton rowCount={1} />}
+    >
       {claim =>
         claim.allowedActions.includes('reply') ? (
           <ReplyForm claim={claim} draftKey={draftKey} onSent={returnToClaim} />

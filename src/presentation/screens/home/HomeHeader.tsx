@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { SEARCH_PLACEHOLDER, SearchPill } from '../../components/listings/SearchPill';
+import { SearchPill, useSearchPlaceholder } from '../../components/listings/SearchPill';
 import { LogoMark } from '../../components/LogoMark';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -34,7 +34,7 @@ export function HomeHeader() {
         >
           <Icon name="search" size={20} color="textMuted" />
           <Text color="textMuted" numberOfLines={1} style={styles.fill}>
-            {SEARCH_PLACEHOLDER}
+            {useSearchPlaceholder()}
           </Text>
         </Touchable>
         <IconButton

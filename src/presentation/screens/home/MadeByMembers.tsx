@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { TileSkeleton } from '../../components/listings/ListingGrid';
 import { ListingTile } from '../../components/listings/ListingTile';
 import { Notice } from '../../components/Notice';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Skeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -47,17 +47,19 @@ function MemberMadeListings({ query }: Pick<CardList, 'query'>) {
     );
   }
   return (
-    <QueryPlaceholder query={query}>
-      <Skeleton>
-        <Row style={[styles.strip, styles.clipped]}>
-          {[0, 1, 2].map(index => (
-            <View key={index} style={styles.tile}>
-              <TileSkeleton />
-            </View>
-          ))}
-        </Row>
-      </Skeleton>
-    </QueryPlaceholder>
+    <View style={[styles.strip, styles.clipped]}>
+      <SectionPlaceholder query={query} subject="these items" isOutlined>
+        <Skeleton>
+          <Row style={styles.tiles}>
+            {[0, 1, 2].map(index => (
+              <View key={index} style={styles.tile}>
+                <TileSkeleton />
+              </View>
+            ))}
+          </Row>
+        </Skeleton>
+      </SectionPlaceholder>
+    </View>
   );
 }
 
@@ -87,6 +89,7 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
   header: { paddingLeft: spacing.gutter, paddingBottom: spacing.xs },
   title: { flex: 1 },
   strip: { gap: 10, paddingHorizontal: spacing.gutter },
+  tiles: { gap: 10 },
   clipped: { overflow: 'hidden' },
   tile: { width: isLargeText ? 230 : 148 },
 }));

@@ -7,42 +7,23 @@ import { getErrorCode } from '../../../data/api/ApiError';
 import { useIsOnline } from '../../../data/api/connection';
 import type { ListingCard } from '../../../data/queries/cardLists';
 import { type Listing, useCachedCard, useListingQuery } from '../../../data/queries/listings';
-import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/Offline';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
-import { DetailSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Column } from '../../components/Stack';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ScreenProps } from '../../navigation/routes';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 import { ListingActions } from './ListingActions';
 import { ListingDetails } from './ListingDetails';
+import { ListingDetailsSkeleton, ListingSkeleton } from './ListingSkeleton';
 import { ListingSummary } from './ListingSummary';
 import { ListingTopBar } from './ListingTopBar';
 import { PhotoCarousel, SUMMARY_OVERLAP } from './PhotoCarousel';
-
-function PendingDetails({ query }: { query: UseQueryResult<Listing> }) {
-  if (!useIsOnline()) {
-    return (
-      <Notice tone="neutral" icon="wifi-off" message="The rest will load once you’re online." />
-    );
-  }
-  if (query.isError) {
-    return (
-      <>
-        <ErrorNotice error={query.error} />
-        <Button label="Retry" variant="secondary" size="compact" onPress={query.refetch} />
-      </>
-    );
-  }
-  return <DetailSkeleton />;
-}
 
 interface PageProps {
   /** The cached card, until the full listing arrives. */
@@ -76,7 +57,9 @@ function ListingPage({ listing, query }: PageProps) {
             {query.data ? (
               <ListingDetails listing={query.data} />
             ) : (
-              <PendingDetails query={query} />
+              <SectionPlaceholder query={query} subject="the details">
+                <ListingDetailsSkeleton />
+              </SectionPlaceholder>
             )}
           </Column>
         </Animated.ScrollView>
@@ -99,11 +82,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   return (
     <Screen header={<Header title="Listing" />} background="grouped">
       <QueryPlaceholder query={query}>
-        <Skeleton>
-          <SkeletonBlock height={380} radius={radii.card} />
-          <SkeletonBlock height={120} radius={radii.card} />
-          <SkeletonBlock height={68} radius={radii.card} />
-        </Skeleton>
+        <ListingSkeleton />
       </QueryPlaceholder>
     </Screen>
   );

@@ -15,7 +15,7 @@ import { Notice, type NoticeProps } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 function getStateNotice({ state, canEdit, takedownReason }: Listing): NoticeProps | undefined {
   switch (state) {
@@ -53,6 +53,7 @@ function getStateNotice({ state, canEdit, takedownReason }: Listing): NoticeProp
 }
 
 function ShopLink({ listing: { shop, state } }: { listing: Listing }) {
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const listingCount = usePublicShopQuery(shop.id, { isEnabled: state !== 'removed' }).data
     ?.listingCount;
@@ -65,7 +66,7 @@ function ShopLink({ listing: { shop, state } }: { listing: Listing }) {
       onPress={() => navigation.navigate('Shop', { shopId: shop.id })}
     >
       <Card style={styles.shopCard}>
-        <Avatar name={shop.name} />
+        {!isLargeText && <Avatar name={shop.name} />}
         <Column flex={1}>
           <Row gap="xs">
             <Text variant="bodyStrong" numberOfLines={2} style={styles.shopName}>

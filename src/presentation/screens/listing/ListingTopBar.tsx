@@ -38,7 +38,7 @@ export function ListingTopBar({ listing, scrollOffset, topInset }: Props) {
   const isLoaded = 'shop' in listing;
   const isOwner = isLoaded && listing.isOwner;
   return (
-    <Row gap="sm" style={[styles.bar, { paddingTop: topInset + spacing.xs }]}>
+    <Row gap="sm" style={[styles.bar, { paddingTop: Math.max(topInset + spacing.xs, spacing.md) }]}>
       {topInset > 0 && (
         <VerticalFade
           color={colors.background}
@@ -83,6 +83,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  background: { backgroundColor: colors.card, pointerEvents: 'none' },
+  background: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   title: { flex: 1, paddingLeft: spacing.xs, pointerEvents: 'none' },
 }));

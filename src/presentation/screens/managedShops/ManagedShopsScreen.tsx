@@ -11,6 +11,7 @@ import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { RowsSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../theme';
 import { ActiveShopCard, RequestCard } from './ShopCards';
 
@@ -47,6 +48,7 @@ export function ManagedShopsScreen() {
         key={section}
         query={useManagedShopsQuery(section)}
         emptyState={emptyState}
+        skeleton={<RowsSkeleton leading="avatar" />}
         renderItem={({ item }) =>
           section === 'requested' ? (
             <RequestCard key={item.id} shop={item} />

@@ -20,7 +20,7 @@ import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 const DECLINE_PRESETS = {
   'Team is full': 'Our team is fully booked at the moment. Please ask again in a few weeks.',
@@ -32,6 +32,7 @@ interface Props {
 }
 
 function ShopSummary({ shop, children }: Props & { children?: ReactNode }) {
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const isWorkable = shop.managedStatus === 'active' && !shop.isOwnShop;
   const facts = [
@@ -48,7 +49,7 @@ function ShopSummary({ shop, children }: Props & { children?: ReactNode }) {
       }
     >
       <Row gap="md">
-        <Avatar name={shop.name} />
+        {!isLargeText && <Avatar name={shop.name} />}
         <Column flex={1}>
           <Text variant="bodyStrong">{shop.name}</Text>
           <Text variant="small" color="textMuted">
@@ -156,5 +157,5 @@ export function RequestCard({ shop }: Props) {
 const styles = StyleSheet.create({
   status: { marginTop: spacing.xs },
   request: { gap: spacing.md },
-  button: { flexGrow: 1, flexBasis: 120 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -23,7 +23,7 @@ interface Props {
 /** The message field. Its text is kept on the phone until it is sent. */
 export function Composer({ threadId, onSend }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const isOnline = useIsOnline();
   const { maxMessageLength } = useConfig().limits;
   const { getDraft, saveDraft, clearDraft } = useDraft<{ text: string }>(`message:${threadId}`);
@@ -61,7 +61,7 @@ export function Composer({ threadId, onSend }: Props) {
         <View style={[styles.box, isTooLong && styles.invalid]}>
           <TextInput
             aria-label="Message"
-            placeholder="Write a message"
+            placeholder={isLargeText ? 'Message' : 'Write a message'}
             multiline
             value={text}
             onChangeText={changeText}

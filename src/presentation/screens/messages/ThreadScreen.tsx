@@ -5,22 +5,17 @@ import { useMe } from '../../../data/queries/me';
 import { useThreadIdQuery, useThreadQuery } from '../../../data/queries/threads';
 import type { Schemas } from '../../../types/api';
 import { Header } from '../../components/Header';
-import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { Column } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
 import { Conversation } from './Conversation';
+import { ConversationSkeleton } from './ConversationSkeleton';
 import { VerificationPrompt } from './VerificationPrompt';
 
 const LOADING_PROPS = {
   title: 'Messages',
   background: 'plain',
-  skeleton: (
-    <Column flex={1} justify="flex-end">
-      <MessagesSkeleton />
-    </Column>
-  ),
+  skeleton: <ConversationSkeleton />,
 } as const;
 
 function ThreadById({ threadId }: { threadId: string }) {

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../../data/api/connection';
 import { useFormatMoney } from '../../../data/queries/config';
 import { useEarningsQuery } from '../../../data/queries/earnings';
 import { formatDay } from '../../../domain/dates';
 import type { Schemas } from '../../../types/api';
 import { BrandGradient } from '../../components/BrandGradient';
-import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -50,21 +48,13 @@ export function EarningsSkeleton() {
 export function EarningsCard({ shopName }: { shopName: string | null }) {
   const query = useEarningsQuery();
   const formatMoney = useFormatMoney();
-  const isOnline = useIsOnline();
   const earnings = query.data;
   useRefetchOnFocus(query);
   if (!earnings) {
-    return query.isError || query.isPaused ? (
-      <RowGroup>
-        <ListRow
-          icon="cloud-alert"
-          label="We couldn’t load your earnings"
-          value={isOnline ? 'Retry' : undefined}
-          onPress={isOnline ? query.refetch : undefined}
-        />
-      </RowGroup>
-    ) : (
-      <EarningsSkeleton />
+    return (
+      <SectionPlaceholder query={query} subject="your earnings">
+        <EarningsSkeleton />
+      </SectionPlaceholder>
     );
   }
   return (

@@ -18,7 +18,7 @@ import { Chip, ChipScroller } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFooter } from '../../components/Screen';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { RowGroupSkeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
@@ -104,7 +104,8 @@ export function InventoryList({ shopId, listingCounts, isOwner, children }: Prop
         query={query}
         ListHeaderComponent={header}
         ItemSeparatorComponent={undefined}
-        skeleton={<RowsSkeleton rowCount={3} />}
+        sectionSubject="the listings"
+        skeleton={<RowGroupSkeleton rowCount={3} />}
         emptyState={shownDraft ? <></> : <EmptyState {...EMPTY_STATES[state]} iconSize={64} />}
         refreshControl={useRefreshControl(refetchShop)}
         renderItem={({ item, index }) => (

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ManagingBar } from '../../components/ManagingBar';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { RowGroupSkeleton } from '../../components/Skeleton';
 import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
 import type { ScreenProps } from '../../navigation/routes';
 import { EarningsCard, EarningsSkeleton } from './EarningsCard';
@@ -22,7 +22,8 @@ function OwnShop({ navigation }: Props) {
   const skeleton = (
     <>
       <EarningsSkeleton />
-      <RowsSkeleton rowCount={4} />
+      <RowGroupSkeleton rowCount={2} leading="icon" />
+      <RowGroupSkeleton rowCount={3} />
     </>
   );
   return (
@@ -59,7 +60,7 @@ function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
     <QueryScreen
       query={useManagedShopQuery(shopId)}
       title="Managed shop"
-      skeleton={<RowsSkeleton />}
+      skeleton={<RowGroupSkeleton rowCount={5} />}
     >
       {shop => (
         <ScreenFrame background="grouped" header={<Header title="Managed shop" />}>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -15,12 +16,13 @@ import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { FormSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { useShowToast } from '../../components/Toast';
 import { showFieldErrors } from '../../hooks/formErrors';
-import type { ScreenProps } from '../../navigation/routes';
 
 // An IBAN or a BIC has letters, so these fields cannot use the number pad.
 const IDENTIFIER_INPUT = {
@@ -29,10 +31,13 @@ const IDENTIFIER_INPUT = {
   autoCorrect: false,
 } as const;
 
-export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>) {
+const TITLE = 'Payout account';
+
+/** `lastFour` is null until the seller has saved an account. */
+function PayoutAccountForm({ lastFour }: { lastFour: string | null }) {
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
-  const lastFour = useEarningsQuery().data?.payoutAccountLastFour;
   const { mutateAsync: savePayoutAccount } = usePayoutAccountMutation();
   const [formError, setFormError] = useState<unknown>(null);
   const form = useForm({
@@ -67,7 +72,7 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
     </>
   );
   return (
-    <Screen header={<Header title="Payout account" />} footer={footer} submitCount={submitCount}>
+    <Screen header={<Header title={TITLE} />} footer={footer} submitCount={submitCount}>
       <Text color="textMuted">
         We send your earnings to this bank account one day after each order is complete.
       </Text>
@@ -112,5 +117,18 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
         message="For your safety, bank details aren’t kept as a draft."
       />
     </Screen>
+  );
+}
+
+export function PayoutAccountScreen() {
+  return (
+    <QueryScreen
+      query={useEarningsQuery()}
+      title={TITLE}
+      background="plain"
+      skeleton={<FormSkeleton fieldCount={4} />}
+    >
+      {earnings => <PayoutAccountForm lastFour={earnings.payoutAccountLastFour} />}
+    </QueryScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../data/api/connection';
 import type { AlertCommand, OrderAlert } from '../../../data/queries/orderAlerts';
@@ -9,11 +9,12 @@ import { Card } from '../../components/Card';
 import { ItemRow } from '../../components/ItemRow';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
+import { RowPlaceholder, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { TrackingDetails } from '../../components/TrackingDetails';
-import { spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { describeAlert } from './alertDescriptions';
 
 const COMMAND_BUTTONS = {
@@ -25,6 +26,20 @@ const COMMAND_BUTTONS = {
 interface Props {
   alert: OrderAlert;
   onRequest(command: AlertCommand): void;
+}
+
+export function AlertsSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1].map(index => (
+        <Card key={index} style={styles.card}>
+          <RowPlaceholder />
+          <SkeletonBlock height={96} radius={radii.photo} />
+          <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} style={styles.buttons} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
 }
 
 export function AlertCard({ alert, onRequest }: Props) {
@@ -41,9 +56,12 @@ export function AlertCard({ alert, onRequest }: Props) {
         subtitle={`Order ${alert.referenceCode}\n${alert.shopName} to ${alert.buyerName}`}
         status={<StatusPill label={formatAge(alert.openedAt)} tone="neutral" icon="clock" />}
       />
-      <Notice tone="warning" {...describeAlert(alert)}>
-        {alert.reason && <Text variant="label">The payment service said: {alert.reason}</Text>}
-      </Notice>
+      {/* Offline, the buttons are disabled and a keyboard would have nothing to scroll to. */}
+      <View accessible tabIndex={0}>
+        <Notice tone="warning" {...describeAlert(alert)}>
+          {alert.reason && <Text variant="label">The payment service said: {alert.reason}</Text>}
+        </Notice>
+      </View>
       {isInTransit && alert.trackingNo && alert.pickupWindow && (
         <TrackingDetails trackingNo={alert.trackingNo} pickupWindow={alert.pickupWindow} />
       )}

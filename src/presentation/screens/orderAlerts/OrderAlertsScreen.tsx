@@ -12,7 +12,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { useShowToast } from '../../components/Toast';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { ScreenProps } from '../../navigation/routes';
-import { AlertCard } from './AlertCard';
+import { AlertCard, AlertsSkeleton } from './AlertCard';
 import { describeCommand } from './alertDescriptions';
 
 export function OrderAlertsScreen({ navigation }: ScreenProps<'OrderAlerts'>) {
@@ -36,6 +36,7 @@ export function OrderAlertsScreen({ navigation }: ScreenProps<'OrderAlerts'>) {
   return (
     <ScreenFrame header={<Header title="Order alerts" />} background="grouped">
       <PagedList
+        skeleton={<AlertsSkeleton />}
         query={query}
         emptyState={
           <EmptyState

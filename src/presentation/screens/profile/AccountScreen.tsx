@@ -43,7 +43,6 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const [isSigningOut, setIsSigningOut] = useState(false);
   const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
   const TileLayout = useTheme().isLargeText ? Column : Row;
-  const savedCount = savedCountQuery.data;
   useRefetchOnFocus(meQuery);
   useRefetchOnFocus(shopQuery);
   useRefetchOnFocus(savedCountQuery);
@@ -58,13 +57,17 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
         <ShortcutTile
           icon="store"
           label="My shop"
-          summary={shopQuery.data && summarizeShop(shopQuery.data)}
+          query={shopQuery}
+          summarize={summarizeShop}
+          description="Your listings"
           onPress={() => navigation.navigate('MyShop')}
         />
         <ShortcutTile
           icon="heart"
           label="Saved"
-          summary={savedCount === undefined ? undefined : summarizeSavedItems(savedCount)}
+          query={savedCountQuery}
+          summarize={summarizeSavedItems}
+          description="Items you like"
           onPress={() => navigation.navigate('Saved')}
         />
       </TileLayout>

@@ -16,6 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { StatusSkeleton } from '../../components/Skeleton';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
@@ -113,7 +114,7 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <QueryScreen query={query} title={TITLE}>
+    <QueryScreen query={query} title={TITLE} skeleton={<StatusSkeleton />}>
       {blockers => (
         <Screen
           header={<Header title={TITLE} />}

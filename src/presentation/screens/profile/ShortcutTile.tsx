@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -9,26 +10,37 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme';
 
-interface Props {
+interface Props<Data> {
   icon: IconName;
   label: string;
-  /** Undefined until the count is loaded. */
-  summary: string | undefined;
+  query: UseQueryResult<Data>;
+  summarize(data: Data): string;
+  /** Replaces the summary when `query` has failed or is offline. */
+  description: string;
   onPress(): void;
 }
 
-export function ShortcutTile({ icon, label, summary, onPress }: Props) {
+export function ShortcutTile<Data>({
+  icon,
+  label,
+  query,
+  summarize,
+  description,
+  onPress,
+}: Props<Data>) {
   return (
     <Touchable onPress={onPress} style={!useTheme().isLargeText && styles.tile}>
       <Card style={styles.card}>
         <IconCircle icon={icon} />
         <Column>
           <Text variant="heading">{label}</Text>
-          {summary === undefined ? (
-            <SkeletonBlock width={56} height={12} style={styles.placeholder} />
+          {query.isLoading ? (
+            <View role="progressbar" aria-label="Loading">
+              <SkeletonBlock width={56} height={12} style={styles.placeholder} />
+            </View>
           ) : (
             <Text variant="small" color="textMuted">
-              {summary}
+              {query.data === undefined ? description : summarize(query.data)}
             </Text>
           )}
         </Column>

@@ -9,6 +9,7 @@ import { OfflineHint } from '../../components/Offline';
 import { PagedList } from '../../components/PagedList';
 import { UnblockButton } from '../../components/safety/UnblockButton';
 import { ScreenFrame } from '../../components/Screen';
+import { RowsSkeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
@@ -39,6 +40,7 @@ export function BlockedMembersScreen() {
     <ScreenFrame header={<Header title="Blocked members" />} background="grouped">
       <PagedList
         query={useBlocksQuery()}
+        skeleton={<RowsSkeleton leading="avatar" />}
         renderItem={({ item }) => <BlockRow block={item} />}
         emptyState={
           <EmptyState

@@ -131,7 +131,7 @@ export function ListingSearchScreen({ navigation, route }: ScreenProps<'Search'>
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   searchRow: { gap: spacing.xs, marginHorizontal: -spacing.sm },
   field: { flex: 1 },
 });

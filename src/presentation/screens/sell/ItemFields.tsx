@@ -84,7 +84,7 @@ export function ItemFields({ form }: FieldsProps) {
         control={form.control}
         name="title"
         label="Title"
-        placeholder="What are you selling?"
+        placeholder="Name your item"
         autoComplete="off"
         enterKeyHint="done"
       />

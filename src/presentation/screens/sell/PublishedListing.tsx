@@ -77,7 +77,7 @@ export function PublishedListing({ listing, onListAnother }: Props) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   cover: { alignSelf: 'center', marginBottom: spacing.sm },
   photo: {
     width: 180,
@@ -93,5 +93,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
-  button: { flexGrow: 1, flexBasis: 132 },
+  button: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : 132 },
 }));

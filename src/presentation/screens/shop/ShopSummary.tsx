@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 
 function Statistic({ value, label }: { value: string; label: string }) {
   return (
@@ -23,6 +23,7 @@ function Statistic({ value, label }: { value: string; label: string }) {
 export function ShopSummary({ shop }: { shop: Schemas['PublicShopResponse'] }) {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Column gap="lg" style={styles.summary}>
       <Row gap="lg">
@@ -32,7 +33,11 @@ export function ShopSummary({ shop }: { shop: Schemas['PublicShopResponse'] }) {
             {shop.name}
           </Text>
           {shop.isVerified && (
-            <StatusPill tone="success" icon="badge-check" label="Verified member" />
+            <StatusPill
+              tone="success"
+              icon="badge-check"
+              label={isLargeText ? 'Verified' : 'Verified member'}
+            />
           )}
         </Column>
       </Row>

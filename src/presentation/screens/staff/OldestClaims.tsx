@@ -6,8 +6,8 @@ import { listPageItems } from '../../../data/queries/pagination';
 import { RowGroup } from '../../components/Card';
 import { ClaimRow } from '../../components/claims/ClaimRow';
 import { ListRow } from '../../components/ListRow';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
+import { RowGroupSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../theme';
@@ -27,9 +27,9 @@ export function OldestClaims({ openCount }: { openCount: number }) {
   function renderContent() {
     if (!query.data) {
       return (
-        <QueryPlaceholder query={query}>
-          <RowsSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} />
-        </QueryPlaceholder>
+        <SectionPlaceholder query={query} subject="the claims">
+          <RowGroupSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} />
+        </SectionPlaceholder>
       );
     }
     return (

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Schemas } from '../../../types/api';
+import { RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { RowPlaceholder, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -62,7 +63,10 @@ export function QueueTilesSkeleton() {
           <SkeletonBlock key={queue} height={TILE_HEIGHT} radius={radii.card} style={styles.cell} />
         ))}
       </Row>
-      <SkeletonBlock height={TILE_HEIGHT} radius={radii.card} />
+      <RowGroup>
+        <RowPlaceholder leading="icon" />
+        <RowPlaceholder leading="icon" />
+      </RowGroup>
     </Skeleton>
   );
 }

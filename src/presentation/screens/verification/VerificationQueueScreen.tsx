@@ -11,6 +11,7 @@ import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
+import { RowsSkeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
@@ -48,6 +49,7 @@ export function VerificationQueueScreen({ navigation }: ScreenProps<'Verificatio
     <ScreenFrame header={<Header title="Verifications" />} background="grouped">
       <PagedList
         query={useVerificationQueueQuery()}
+        skeleton={<RowsSkeleton leading="avatar" />}
         renderItem={({ item }) => <RequestRow request={item} />}
         emptyState={
           <EmptyState

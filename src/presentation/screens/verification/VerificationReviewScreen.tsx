@@ -17,6 +17,7 @@ import { OfflineHint } from '../../components/Offline';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { Screen } from '../../components/Screen';
+import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { useShowToast } from '../../components/Toast';
 import type { ScreenProps } from '../../navigation/routes';
@@ -157,7 +158,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
 export function VerificationReviewScreen({ navigation, route }: ScreenProps<'VerificationReview'>) {
   const query = useVerificationRequestQuery(route.params.requestId);
   return (
-    <QueryScreen query={query} title={TITLE}>
+    <QueryScreen query={query} title={TITLE} skeleton={<ComparisonSkeleton />}>
       {request => (
         <RequestReview
           key={request.id}
