@@ -27,7 +27,14 @@ export const transformResponse = transformBody => async route => {
 
 export const overrideFields = values => transformResponse(body => ({ ...body, ...values }));
 
-export const returnEmptyPage = overrideFields({ items: [], nextCursor: null });
+/** Empties a list, and zeroes the counts of any other response, such as the tabs' badges. */
+export const returnEmptyPage = transformResponse(body =>
+  'items' in body
+    ? { ...body, items: [], nextCursor: null }
+    : Object.fromEntries(
+        Object.entries(body).map(([key, value]) => [key, typeof value === 'number' ? 0 : value]),
+      ),
+);
 
 /** Gives every item the longest title and the highest price that the API accepts. */
 export const maximizeContent = transformResponse(body =>

@@ -19,6 +19,8 @@ export interface Scene {
   device?: object;
   /** Text that proves the state was reached. */
   expectedText?: string | RegExp;
+  /** Text of another state, which the scene must not show. */
+  absentText?: string;
   /** Adds captures at other widths, with the longest title and the highest price. */
   isMain?: boolean;
 }

@@ -8,7 +8,7 @@ import {
 import { maximizeContent } from './responses';
 import { addResponses } from './scene';
 import { SCENES } from './scenes';
-import { test } from './test';
+import { expectState, scrollToState, test } from './test';
 
 const WIDE_VIEWPORT = { width: 430, height: 932 };
 
@@ -27,8 +27,11 @@ for (const [name, scene] of Object.entries(SCENES)) {
     await checkAccessibility(page);
 
     await setDisplay(page, NARROW_VIEWPORT, 2);
+    await scrollToState(page, scene);
     await saveScreenshot(page, 'large-text', name);
     await checkOverflow(page);
+    // A held request can time out, and a failed one can be retried, between the captures.
+    await expectState(page, scene);
   });
 
   if (scene.isMain) {

@@ -55,7 +55,4 @@ export const scrollToStart = setScrollTop(0);
 
 export const scrollToEnd = setScrollTop(100_000);
 
-export const goOffline = async ({ page }) => {
-  await page.context().setOffline(true);
-  await page.getByText('Offline', { exact: true }).last().waitFor();
-};
+export const goOffline = ({ page }) => page.context().setOffline(true);

@@ -26,19 +26,56 @@ function matchesPath(pattern, { pathname }) {
     : new RegExp(`^${pattern.replace(':id', '[^/]+')}$`).test(pathname);
 }
 
-/** Returns a function that waits until the page has loaded its data and photos and is idle. */
-function trackLoading(page) {
+function isLoadingScene({ responses = {} }: Scene) {
+  return Object.values(responses).includes(holdRequest);
+}
+
+/** Installs the scene's handlers. Returns a function that waits until the page has settled. */
+async function interceptRequests(page, scene: Scene, apiUrl) {
   const pendingRequests = new Set();
   page.on('request', request => pendingRequests.add(request));
   page.on('requestfinished', request => pendingRequests.delete(request));
   page.on('requestfailed', request => pendingRequests.delete(request));
-  return async function waitUntilLoaded() {
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
+  for (const [pattern, handleRoute] of Object.entries(scene.responses ?? {})) {
+    await page.route(
+      url => url.origin === apiUrl && matchesPath(pattern, url),
+      route =>
+        handleRoute === holdRequest ? pendingRequests.delete(route.request()) : handleRoute(route),
+    );
+  }
+  return async function waitUntilSettled() {
+    if (!isLoadingScene(scene)) {
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+    }
     await expect(async () => {
       await waitUntilIdle(page);
       expect(pendingRequests.size).toBe(0);
     }).toPass({ intervals: [0], timeout: 30_000 });
   };
+}
+
+function findText(page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** Brings the text that proves the scene's state into view, if large text has pushed it out. */
+export async function scrollToState(page, { expectedText }: Scene) {
+  if (expectedText) {
+    await findText(page, expectedText).last().scrollIntoViewIfNeeded();
+  }
+}
+
+/** Fails unless the screen on top shows the state that `scene` describes. */
+export async function expectState(page, scene: Scene) {
+  if (isLoadingScene(scene)) {
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+  }
+  if (scene.expectedText) {
+    await expect(findText(page, scene.expectedText).last()).toBeVisible();
+  }
+  if (scene.absentText) {
+    await expect(findText(page, scene.absentText)).toHaveCount(0);
+  }
 }
 
 export const test = base.extend({
@@ -54,11 +91,11 @@ export const test = base.extend({
   openScene: async ({ api, openApp }, provide) => {
     const pages = [];
     await provide(async (scene: Scene, contextOptions = {}) => {
-      const { screen, responses = {}, steps = [] } = scene;
+      const { screen, steps = [] } = scene;
       const account = await signIn(api, scene.member);
       const params =
         typeof scene.params === 'function' ? await scene.params({ api, account }) : scene.params;
-      let waitUntilLoaded;
+      let waitUntilSettled;
       const page = await openApp(account, {
         ...(TAB_NAMES.includes(screen)
           ? { screen: 'Tabs', params: { screen, params } }
@@ -66,32 +103,22 @@ export const test = base.extend({
         ...contextOptions,
         device: scene.device,
         async beforeLoad(newPage) {
-          waitUntilLoaded = trackLoading(newPage);
-          for (const [pattern, handleRoute] of Object.entries(responses)) {
-            await newPage.route(
-              url => url.origin === api.apiUrl && matchesPath(pattern, url),
-              handleRoute,
-            );
-          }
+          waitUntilSettled = await interceptRequests(newPage, scene, api.apiUrl);
         },
       });
       pages.push(page);
-      if (Object.values(responses).includes(holdRequest)) {
-        await page.getByRole('button').first().waitFor();
-        await page.getByRole('progressbar').first().waitFor();
-        await waitUntilIdle(page);
-        return page;
-      }
-      await page.getByRole('button').or(page.getByRole('heading')).first().waitFor();
-      await waitUntilLoaded();
+      const firstElement =
+        isLoadingScene(scene) && steps.length === 0
+          ? page.getByRole('progressbar')
+          : page.getByRole('button').or(page.getByRole('heading'));
+      await firstElement.first().waitFor();
+      await waitUntilSettled();
       for (const runStep of steps) {
         await runStep({ page, api, account });
-        await waitUntilLoaded();
+        await waitUntilSettled();
       }
-      if (scene.expectedText) {
-        await expect(page.getByText(scene.expectedText).last()).toBeVisible();
-        await waitUntilLoaded();
-      }
+      await expectState(page, scene);
+      await waitUntilSettled();
       return page;
     });
     await Promise.all(pages.map(page => page.unrouteAll({ behavior: 'ignoreErrors' })));

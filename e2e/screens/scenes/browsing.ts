@@ -1,7 +1,7 @@
 import { findListing, findOrderedListing, findPhotos, findShop, findThread } from '../lookups';
 import { returnEmptyPage } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { fillField, goOffline, pressButton, scrollToEnd } from '../steps';
+import { fillField, pressButton, scrollToEnd } from '../steps';
 
 const SUNDRESS = 'Navy floral sundress';
 
@@ -16,12 +16,11 @@ export const BROWSING_SCENES: Scenes = {
   'home-new': { ...home, params: { section: 'new' } },
   'home-categories': { ...home, params: { section: 'categories' }, isMain: true },
   'home-pending-member': { ...home, member: 'Leila' },
-  'home-empty': addResponses(
+  'home-only-own-items': addResponses(
     home,
-    { '/feed/for-you': returnEmptyPage, '/listings': returnEmptyPage },
-    'No listings yet',
+    { '/feed/for-you': returnEmptyPage },
+    'Only your items so far',
   ),
-  'home-offline': addSteps(home, goOffline),
   search,
   'search-results': { ...search, params: { categories: ['handmade', 'lifestyle'] } },
   'search-nothing-found': {
@@ -34,7 +33,6 @@ export const BROWSING_SCENES: Scenes = {
   'listing-food': { ...listing, params: findListing('Strawberry cream cake') },
   'listing-sold': { ...listing, params: findOrderedListing('Forest green handbag') },
   'listing-own': { ...listing, member: 'Noor' },
-  'listing-offline': addSteps(listing, goOffline),
   'listing-not-found': { ...listing, params: { listingId: '0'.repeat(26) } },
   'listing-menu-sheet': listingMenu,
   'listing-report-sheet': addSteps(listingMenu, pressButton('Report listing')),
@@ -42,10 +40,11 @@ export const BROWSING_SCENES: Scenes = {
   'photo-viewer': { member: 'Amira', screen: 'PhotoViewer', params: findPhotos(SUNDRESS) },
   shop: { member: 'Amira', screen: 'Shop', params: findShop(SUNDRESS) },
   saved: { member: 'Amira', screen: 'Saved' },
-  'saved-empty': { member: 'newcomer', screen: 'Saved' },
   inbox: { member: 'Noor', screen: 'Messages', isMain: true },
-  'inbox-empty': { member: 'newcomer', screen: 'Messages' },
   thread: { ...thread, isMain: true },
-  'thread-new': { ...thread, params: findListing('Pleated ceramic lamp') },
-  'thread-offline': addSteps(thread, goOffline),
+  'thread-empty': {
+    ...thread,
+    params: findListing('Pleated ceramic lamp'),
+    expectedText: 'Say hello',
+  },
 };

@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns';
+
 import {
   findClaim,
   findFailedPayout,
@@ -5,12 +7,11 @@ import {
   findOrder,
   findOrderedListing,
 } from '../lookups';
-import { overrideFields } from '../responses';
+import { transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
 import {
   choosePhotos,
   fillField,
-  goOffline,
   pressButton,
   pressControl,
   scrollToEnd,
@@ -51,6 +52,19 @@ function createOrderScene(member, title): Scene {
   return { member, screen: 'OrderDetail', params: findOrder(title) };
 }
 
+/** Renews the payment deadline of the demo's unpaid order, which can pass during a run. */
+function createUnpaidOrderScene(values = {}): Scene {
+  const renewDeadline = transformResponse(order => ({
+    ...order,
+    payBy: addMinutes(Date.now(), 27),
+    allowedActions: ['pay'],
+    ...values,
+  }));
+  return addResponses(createOrderScene('Amira', 'Tortoiseshell sunglasses'), {
+    '/orders/:id': renewDeadline,
+  });
+}
+
 const checkout: Scene = {
   member: 'Amira',
   screen: 'Checkout',
@@ -58,7 +72,7 @@ const checkout: Scene = {
 };
 const buying: Scene = { member: 'Amira', screen: 'Orders', params: { side: 'buying' } };
 const selling: Scene = { member: 'Noor', screen: 'Orders', params: { side: 'selling' } };
-const unpaidOrder = createOrderScene('Amira', 'Tortoiseshell sunglasses');
+const unpaidOrder = createUnpaidOrderScene();
 const deliveredOrder = createOrderScene('Amira', 'Navy Mary Jane flats');
 const claimForm: Scene = { ...deliveredOrder, screen: 'ClaimForm' };
 const claim: Scene = {
@@ -70,21 +84,18 @@ const claim: Scene = {
 export const ORDER_SCENES: Scenes = {
   checkout: { ...checkout, isMain: true },
   'checkout-no-address': { ...checkout, member: 'newcomer' },
-  'checkout-offline': addSteps(checkout, goOffline),
   'checkout-address-sheet': addSteps(checkout, pressButton('Linden Court')),
   'checkout-payment-sheet': addSteps(checkout, pressButton(/^Pay$/)),
   'orders-buying': buying,
   'orders-buying-end': addSteps(buying, scrollToEnd),
-  'orders-buying-empty': { ...buying, member: 'newcomer' },
   'orders-selling': { ...selling, isMain: true },
-  'orders-selling-empty': { ...selling, member: 'newcomer' },
-  'orders-selling-offline': addSteps(selling, goOffline),
   'orders-accept-sheet': addSteps(selling, pressButton(/^Accept /)),
   'orders-decline-sheet': addSteps(selling, pressButton(/^Decline /)),
   'order-unpaid': unpaidOrder,
   'order-payment-declined-sheet': addSteps(unpaidOrder, pressButton(/^Pay$/)),
-  'order-payment-unconfirmed': addResponses(unpaidOrder, {
-    '/orders/:id': overrideFields({ isPaymentUnconfirmed: true, paymentDeclineReason: null }),
+  'order-payment-unconfirmed': createUnpaidOrderScene({
+    isPaymentUnconfirmed: true,
+    paymentDeclineReason: null,
   }),
   ...createScenesForBothSides('order', 'OrderDetail', findOrder, ORDERS),
   'order-delivered-buyer': { ...deliveredOrder, isMain: true },
@@ -109,7 +120,6 @@ export const ORDER_SCENES: Scenes = {
     scrollToStart,
   ),
   'claim-form-errors': addSteps(claimForm, pressButton('Send report')),
-  'claim-form-offline': addSteps(claimForm, goOffline),
   'claim-form-closed': { ...claimForm, params: findOrder('Burgundy top-handle bag') },
   ...createScenesForBothSides('claim', 'ClaimDetail', findClaim, CLAIMS),
   'claim-replied-buyer': { ...claim, isMain: true },

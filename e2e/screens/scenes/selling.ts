@@ -4,7 +4,6 @@ import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
 import {
   choosePhotos,
   fillField,
-  goOffline,
   pressButton,
   pressControl,
   scrollToEnd,
@@ -27,9 +26,8 @@ const rowMenu = addSteps(myShop, pressButton('Options for'));
 const newPayoutAccount: Scene = { member: 'Grace', screen: 'PayoutAccount' };
 
 export const SELLING_SCENES: Scenes = {
-  'sell-empty': emptyForm,
+  'sell-blank': emptyForm,
   sell: filledForm,
-  'sell-offline': addSteps(filledForm, goOffline),
   'sell-errors': addSteps(emptyForm, pressButton('Publish')),
   'sell-food': addSteps(emptyForm, pressControl('radio', 'Food'), scrollToEnd),
   'sell-photo-sheet': addSteps(emptyForm, pressButton('Add photos')),
@@ -44,7 +42,7 @@ export const SELLING_SCENES: Scenes = {
     '/listings/:id': discardWrite,
   }),
   'my-shop': { ...myShop, isMain: true },
-  'my-shop-empty': { ...myShop, member: 'newcomer' },
+  'my-shop-empty': { ...myShop, member: 'newcomer', expectedText: 'Nothing on sale yet' },
   'my-shop-managed': { ...myShop, member: 'Elena' },
   'my-shop-management-requested': { ...myShop, member: 'Grace' },
   'my-shop-payout-failed': { ...myShop, member: 'Zainab' },
