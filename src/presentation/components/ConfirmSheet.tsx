@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { useIsOnline } from '../../data/api/connection';
-import type { Tone } from '../theme';
+import { type Tone, useTheme } from '../theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import type { IconName } from './Icon';
@@ -44,9 +44,16 @@ export function ConfirmSheet({
   children,
 }: Props) {
   const isOnline = useIsOnline();
+  const { isLargeText } = useTheme();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden isLocked={isBusy}>
-      <StatusHero icon={icon} tone={tone} title={title} message={message} iconSize={68} />
+      <StatusHero
+        icon={isLargeText ? undefined : icon}
+        tone={tone}
+        title={title}
+        message={message}
+        iconSize={68}
+      />
       {children}
       <ErrorNotice error={error} />
       <Column gap="xs">

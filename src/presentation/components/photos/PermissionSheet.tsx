@@ -1,5 +1,6 @@
 import type { PhotoSource } from '../../../services/DeviceServices';
 import { useServices } from '../../../services/ServicesContext';
+import { useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { StatusHero } from '../StatusHero';
@@ -27,10 +28,12 @@ export function PermissionSheet({
   const message = isCamera
     ? `Sorella uses your camera to take photos of ${subject}. Turn it on in Settings, or use a photo you already have.`
     : `Sorella only sees the photos you choose of ${subject}. Turn on photo access in Settings.`;
+  const icon = isCamera ? 'camera-off' : 'image-off';
+  const { isLargeText } = useTheme();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
       <StatusHero
-        icon={isCamera ? 'camera-off' : 'image-off'}
+        icon={isLargeText ? undefined : icon}
         iconSize={68}
         title={title}
         message={message}

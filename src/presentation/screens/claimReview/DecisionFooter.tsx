@@ -58,7 +58,7 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
               style={styles.rejectButton}
             />
             <Button
-              label={`${isRetry ? 'Retry refund' : 'Refund'} · ${total}`}
+              label={[isRetry ? 'Retry refund' : 'Refund', total].join(isLargeText ? ' ' : ' · ')}
               isDisabled={!isOnline || !allowedActions.includes('refund')}
               onPress={() => chooseDecision('refund')}
               style={styles.refundButton}
