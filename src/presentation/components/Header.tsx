@@ -53,7 +53,7 @@ export function LargeHeader({ title, trailing }: Omit<HeaderProps, 'leading'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, paddingHorizontal: spacing.sm },
+  header: { minHeight: 52, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   largeHeader: { minHeight: 56, paddingHorizontal: spacing.gutter },
   title: { flex: 1 },
   trailing: { minWidth: sizes.touchTarget },
