@@ -11,6 +11,7 @@ const createReviewScene = title => createStaffScene('ClaimReview', findQueuedCla
 
 const claimQueue = createStaffScene('ClaimQueue');
 const review = createReviewScene('Heather-glaze mug');
+const unansweredReview = createReviewScene('Rust floral sundress');
 const unconfirmedReview = createReviewScene('Green painted teapot');
 const applicants = createStaffScene('VerificationQueue');
 const applicant = createStaffScene('VerificationReview', findApplicant('Leila Farouk'));
@@ -40,7 +41,8 @@ export const STAFF_SCENES: Scenes = {
   'staff-claims-decided': addSteps(claimQueue, pressControl('tab', 'Decided')),
   'review-replied': { ...review, isMain: true },
   'review-end': addSteps(unconfirmedReview, scrollToEnd),
-  'review-no-reply': createReviewScene('Rust floral sundress'),
+  'review-no-reply': unansweredReview,
+  'review-messages-sheet': addSteps(unansweredReview, pressButton('Their messages')),
   'review-refund-sheet': addSteps(review, pressButton(/^Refund ·/)),
   'review-reject-sheet': addSteps(review, pressButton(/^Reject$/)),
   'review-refund-in-progress': createRefundScene('in_progress', 'Refund in progress', {

@@ -85,6 +85,7 @@ const SECTIONS: Record<string, [sceneName: string, path: string]> = {
   'my-shop-inventory': ['my-shop', '/shops/:id/inventory'],
   'payment-sheet': ['checkout-payment-sheet', '/payment-method'],
   'staff-oldest-claims': ['staff', '/staff/claims'],
+  'review-messages': ['review-messages-sheet', '/staff/claims/:id/messages'],
   'report-transcript': ['staff-report-conversation', '/staff/reports/:id/messages'],
 };
 
