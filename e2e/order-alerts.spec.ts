@@ -20,7 +20,7 @@ test('a booking that fails for 2 h alerts staff, who retry it', async ({ api, op
   const page = await openAlerts(api, openApp);
   await expect(page.getByText('Pickup not booked')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Book pickup' }).click();
   await pressSheetButton(page, 'Book pickup');
   await expect(page.getByRole('alert')).toContainText('still isn’t taking this booking');
   await api.setCourier('succeed');
@@ -66,7 +66,7 @@ test('staff read why a payout was refused, and retry it', async ({ api, openApp 
   await expect(page.getByText('The bank account is closed.')).toBeVisible();
   await api.setGateway({ payoutOutcome: 'succeed' });
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Send payout' }).click();
   await pressSheetButton(page, 'Send payout');
 
   await expect(page.getByText('No order alerts')).toBeVisible();

@@ -3,7 +3,7 @@
 const LONG_TITLE =
   'Hand-embroidered vintage silk evening dress with pearl buttons and a full lining';
 const MAX_AMOUNT_MINOR = 10_000_000;
-const AMOUNT_KEYS = ['priceMinor', 'itemMinor', 'totalMinor', 'netMinor', 'amountMinor'];
+const AMOUNT_KEYS = ['priceMinor', 'itemMinor', 'netMinor', 'amountMinor'];
 
 /** Leaves the request unanswered. */
 export function holdRequest() {}
@@ -39,6 +39,9 @@ export const returnEmptyPage = transformResponse(body =>
 /** Gives every item the longest title and the highest price that the API accepts. */
 export const maximizeContent = transformResponse(body =>
   JSON.parse(JSON.stringify(body), (key, value) => {
+    if (value?.totalMinor) {
+      return { ...value, totalMinor: MAX_AMOUNT_MINOR + (value.shippingMinor ?? 0) };
+    }
     if (key === 'title') {
       return LONG_TITLE;
     }

@@ -4,16 +4,30 @@ import {
   NARROW_VIEWPORT,
   setColorScheme,
   setDisplay,
+  waitUntilIdle,
 } from '../support/audits';
+import { expect } from '../support/test';
 import { maximizeContent } from './responses';
 import { addResponses } from './scene';
 import { SCENES } from './scenes';
+import { scrollToEnd } from './steps';
 import { expectState, scrollToState, test } from './test';
 
 const WIDE_VIEWPORT = { width: 430, height: 932 };
 
 function saveScreenshot(page, variant, name) {
   return page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+}
+
+/** Larger text moves the content, so a step that scrolled to the end or to an error runs again. */
+async function repeatScrollingStep(page, name, { steps = [] }) {
+  if (steps.at(-1) === scrollToEnd) {
+    await scrollToEnd({ page });
+  } else if (name.endsWith('-errors')) {
+    await steps.at(-1)({ page });
+    await expect(page.getByRole('alert').first()).toBeInViewport();
+  }
+  await waitUntilIdle(page);
 }
 
 for (const [name, scene] of Object.entries(SCENES)) {
@@ -28,6 +42,7 @@ for (const [name, scene] of Object.entries(SCENES)) {
 
     await setDisplay(page, NARROW_VIEWPORT, 2);
     await scrollToState(page, scene);
+    await repeatScrollingStep(page, name, scene);
     await saveScreenshot(page, 'large-text', name);
     await checkOverflow(page);
     // A held request can time out, and a failed one can be retried, between the captures.

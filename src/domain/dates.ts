@@ -42,11 +42,14 @@ export function formatTime(isoTime: string): string {
   return timeFormat.format(parseISO(isoTime));
 }
 
-/** Formats as "Today", "Tomorrow", "Tue" within a week, and otherwise as a date. */
+/**
+ * Formats as "Yesterday", "Today", "Tomorrow", "Tue" in the coming week, and otherwise as a date.
+ * A past weekday would be indistinguishable from a deadline on the same screen.
+ */
 export function formatDay(isoDate: string, now = new Date()): string {
   const date = parseISO(isoDate);
   const dayOffset = differenceInCalendarDays(date, now);
-  if (Math.abs(dayOffset) < 7) {
+  if (dayOffset >= -1 && dayOffset < 7) {
     return RELATIVE_DAY_NAMES[dayOffset] ?? weekdayFormat.format(date);
   }
   return (Math.abs(dayOffset) < YEARLESS_DAY_COUNT ? dayFormat : dateFormat).format(date);

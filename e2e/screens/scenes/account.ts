@@ -18,7 +18,19 @@ export const ACCOUNT_SCENES: Scenes = {
   'sign-in-country-sheet': addSteps(signIn, pressButton('Country code')),
   'create-account-errors': addSteps(createAccount, pressButton('Send code')),
   code,
-  'code-wrong': addSteps(code, fillField('Sign-in code', '000000')),
+  'code-wrong': {
+    ...addSteps(
+      code,
+      ({ api }) => api.post('/auth/request-code', code.params),
+      fillField('Sign-in code', '000000'),
+    ),
+    expectedText: 'That code isn’t right.',
+  },
+  'code-expired': {
+    ...addSteps(code, fillField('Sign-in code', '000000')),
+    params: { phone: '+12025550199' },
+    expectedText: 'This code has expired',
+  },
   'verification-none': { ...verification, isMain: true },
   'verification-errors': addSteps(verification, pressButton('Submit for review')),
   'verification-pending': { ...verification, member: 'Leila' },

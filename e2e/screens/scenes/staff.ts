@@ -1,3 +1,6 @@
+import { subDays } from 'date-fns/subDays';
+
+import { toCalendarDate } from '../../../src/domain/dates';
 import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
 import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
@@ -27,7 +30,9 @@ function createRefundScene(refundStatus, expectedText, staffOptions = {}): Scene
 
 /** Shows one alert of a `type` that the demo lacks, since it takes days or a gateway outage. */
 function createAlertScene(type, state, allowedActions, expectedText): Scene {
-  const values = { type, state, allowedActions, reason: null, claimId: 'unused' };
+  const pickupDate = toCalendarDate(subDays(new Date(), 16));
+  const pickupWindow = `${pickupDate}T10:00:00Z/${pickupDate}T12:00:00Z`;
+  const values = { type, state, allowedActions, pickupWindow, reason: null, claimId: 'unused' };
   const replaceAlerts = transformResponse(({ items }) => ({
     items: [{ ...items.find(alert => alert.trackingNo), ...values }],
     nextCursor: null,

@@ -2,21 +2,37 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime, timedelta
 from functools import partial
 from typing import Any, assert_never
 
 from dev.demo.content import DemoClaim, OrderStep
 from dev.demo.marketplace import REVIEWING_STAFF, Event, Marketplace, SeedError, check_response
-from dev.fakes.courier import BookingOutcome
+from dev.fakes.courier import BookingOutcome, calculate_window_start
 from dev.fakes.gateway import GatewayOperation, GatewayOutcome
 from dev.provider_routes import post_courier_event
+
+PICKUP_DELAY = timedelta(minutes=40)
+
+
+def schedule_steps(steps: dict[OrderStep, float], now: datetime) -> dict[OrderStep, float]:
+    """Return the hours ago of `steps`, with the pickup in its window if that precedes the rest."""
+    if "pick_up" not in steps:
+        return steps
+    window_start = calculate_window_start(now - timedelta(hours=steps["accept"]))
+    pickup_hours_ago = (now - window_start - PICKUP_DELAY) / timedelta(hours=1)
+    if pickup_hours_ago <= steps.get("deliver", 0):
+        return steps
+    return {**steps, "pick_up": pickup_hours_ago}
 
 
 def list_order_events(marketplace: Marketplace) -> Iterator[Event]:
     for key, order in marketplace.content.orders.items():
         script = OrderScript(marketplace, key)
         yield Event(max(order.steps.values()), script.create_order)
-        for step, hours_ago in order.steps.items():
+        for step, hours_ago in schedule_steps(
+            order.steps, marketplace.fakes.clock.get_time()
+        ).items():
             yield Event(hours_ago, partial(script.run_step, step))
 
 

@@ -1,6 +1,6 @@
 import enum
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from dev.fakes.state import FakeState
 from sorella.core.clock import Clock
@@ -10,6 +10,10 @@ from sorella.shipping.courier import Booking, CourierOrder
 class BookingOutcome(enum.StrEnum):
     SUCCEED = "succeed"
     FAIL = "fail"
+
+
+def calculate_window_start(booked_at: datetime) -> datetime:
+    return (booked_at + timedelta(days=1)).replace(hour=10, minute=0, second=0, microsecond=0)
 
 
 class FakeCourier:
@@ -30,8 +34,7 @@ class FakeCourier:
     def book(self, order: CourierOrder) -> Booking:
         if self.get_outcome() is BookingOutcome.FAIL:
             raise ConnectionError(f"Courier booking failed: order_id={order.id}")
-        tomorrow = self.clock.get_time() + timedelta(days=1)
-        starts_at = tomorrow.replace(hour=10, minute=0, second=0, microsecond=0)
+        starts_at = calculate_window_start(self.clock.get_time())
         tracking_no = f"SR {secrets.randbelow(10_000):04} {secrets.randbelow(10_000):04}"
         with self.state.transact():
             booking = self.get_booking(order.id) or Booking(

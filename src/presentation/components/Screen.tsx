@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { Dimensions, type LayoutChangeEvent, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -58,8 +58,14 @@ interface Props extends FrameProps {
   submitCount?: number;
 }
 
-function measureTop(view: View, container: View): Promise<number> {
-  return new Promise(resolve => view.measureLayout(container, (_left, top) => resolve(top)));
+/** Returns the offset that shows `field` from its top or, if it is tall, its closing error line. */
+function measureScrollOffset(field: View, container: View): Promise<number> {
+  const visibleHeight = Dimensions.get('window').height / 2;
+  return new Promise(resolve =>
+    field.measureLayout(container, (_left, top, _width, height) =>
+      resolve(Math.max(top - spacing.md, top + height - visibleHeight)),
+    ),
+  );
 }
 
 /** A scrolling screen that keeps the focused field clear of the keyboard and the footer. */
@@ -78,11 +84,11 @@ export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameP
     }
     // Fields show their errors in their own renders, which can follow this one.
     const frame = requestAnimationFrame(async () => {
-      const tops = await Promise.all(
-        [...invalidFields].map(field => measureTop(field, contentRef.current!)),
+      const offsets = await Promise.all(
+        [...invalidFields].map(field => measureScrollOffset(field, contentRef.current!)),
       );
-      if (tops.length > 0) {
-        scrollRef.current?.scrollTo({ y: Math.min(...tops) - spacing.md });
+      if (offsets.length > 0) {
+        scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
       }
     });
     return () => cancelAnimationFrame(frame);

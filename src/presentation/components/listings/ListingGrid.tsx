@@ -21,6 +21,10 @@ interface Props {
   onOpen?(): void;
 }
 
+export function useColumnCount(): number {
+  return useTheme().isLargeText ? 1 : 2;
+}
+
 export function TileSkeleton() {
   return (
     <Column gap="sm">
@@ -48,7 +52,7 @@ function GridSkeleton({ columnCount }: { columnCount: number }) {
 
 /** An endless grid of listings: two columns, or one at a large text size. */
 export function ListingGrid({ list, emptyState, header, onOpen }: Props) {
-  const columnCount = useTheme().isLargeText ? 1 : 2;
+  const columnCount = useColumnCount();
   const openListing = useOpenListing(onOpen);
   const renderItem: ListRenderItem<ListingCard> = useCallback(
     ({ item }) => (

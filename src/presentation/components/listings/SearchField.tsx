@@ -5,20 +5,23 @@ import { useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputStyles } from '../TextField';
-import { SearchPill, useSearchPlaceholder } from './SearchPill';
+import { SearchPill, type SearchPillProps, useSearchPlaceholder } from './SearchPill';
 
-interface Props extends Pick<
-  TextInputProps,
-  'aria-label' | 'autoCapitalize' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'
-> {
+interface Props
+  extends
+    SearchPillProps,
+    Pick<
+      TextInputProps,
+      'aria-label' | 'autoCapitalize' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'
+    > {
   value: string;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ placeholder, ...props }: Props) {
+export function SearchField({ placeholder, isOnGroupedBackground, ...props }: Props) {
   const { colors } = useTheme();
   return (
-    <SearchPill>
+    <SearchPill isOnGroupedBackground={isOnGroupedBackground}>
       <Icon name="search" size={20} color="textMuted" />
       <TextInput
         role="searchbox"

@@ -8,10 +8,18 @@ export function useSearchPlaceholder(placeholder = 'Search dresses, cakes, books
   return useTheme().isLargeText ? 'Search' : placeholder;
 }
 
+export interface SearchPillProps {
+  isOnGroupedBackground?: boolean;
+}
+
 /** The outline around the search field, and around the button that stands for it on Home. */
-export function SearchPill({ children }: PropsWithChildren) {
+export function SearchPill({
+  isOnGroupedBackground,
+  children,
+}: PropsWithChildren<SearchPillProps>) {
+  const styles = useStyles();
   return (
-    <Row gap="sm" style={useStyles().pill}>
+    <Row gap="sm" style={[styles.pill, isOnGroupedBackground && styles.groupedPill]}>
       {children}
     </Row>
   );
@@ -27,4 +35,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  groupedPill: { backgroundColor: colors.card },
 }));

@@ -57,7 +57,7 @@ export function PaymentSheet({ isOpen, onClose, totalMinor, order, onPay, isBusy
         <Notice {...notice} />
       ) : (
         <Text variant="small" color="textMuted" align="center">
-          We hold your money until the item is with you.
+          We hold your money until you’ve had time to check the item.
         </Text>
       )}
       <OfflineHint />

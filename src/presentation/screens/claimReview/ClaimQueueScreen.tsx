@@ -40,6 +40,7 @@ export function ClaimQueueScreen() {
       <Column gap="md" style={styles.filters}>
         <SegmentedControl options={STATUS_LABELS} value={status} onChange={setStatus} />
         <SearchField
+          isOnGroupedBackground
           aria-label="Order reference"
           placeholder="Order reference, like 4F7K-2M"
           autoCapitalize="characters"

@@ -19,7 +19,8 @@ import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import type { ScreenProps } from '../../navigation/routes';
-import { DecisionFooter } from './DecisionFooter';
+import { useTheme } from '../../theme';
+import { BlockerHint, DecisionFooter } from './DecisionFooter';
 import { DeliveryNotice } from './DeliveryNotice';
 import { EvidenceComparison } from './EvidenceComparison';
 import { RefundAttempts } from './RefundAttempts';
@@ -70,6 +71,7 @@ function LoadedReview({
   onRefresh(): Promise<unknown>;
 }) {
   const notice = describeReviewState(review, useMe().id);
+  const { isLargeText } = useTheme();
   const { buyerHistory, sellerHistory } = review;
   return (
     <Screen
@@ -78,6 +80,7 @@ function LoadedReview({
       onRefresh={onRefresh}
       footer={<DecisionFooter review={review} />}
     >
+      {isLargeText && <BlockerHint review={review} />}
       {notice && <Notice {...notice} />}
       {review.allowedActions.includes('mark_delivered') && <DeliveryNotice review={review} />}
       <EvidenceComparison review={review} />
@@ -88,12 +91,12 @@ function LoadedReview({
             <ListRow
               icon="shopping-bag"
               label={`Buyer · ${buyerHistory.name}`}
-              description={formatClaimHistory(buyerHistory, 'order')}
+              description={formatClaimHistory(buyerHistory, 'placed')}
             />
             <ListRow
               icon="store"
               label={`Seller · ${sellerHistory.name}`}
-              description={formatClaimHistory(sellerHistory, 'sale')}
+              description={formatClaimHistory(sellerHistory, 'received')}
             />
           </RowGroup>
           <ClaimTranscript claimId={review.id} />

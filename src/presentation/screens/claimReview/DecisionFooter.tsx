@@ -28,6 +28,15 @@ const REJECT_PRESETS = {
   'Fit or change of mind': 'Buyer protection doesn’t cover fit or a change of mind.',
 };
 
+/** Says why a decision is disabled. Large text moves it from the footer into the content. */
+export function BlockerHint({ review: { rejectBlocker } }: { review: ClaimReview }) {
+  return rejectBlocker ? (
+    <Text variant="small" color="textMuted" align="center">
+      {BLOCKER_HINTS[rejectBlocker]}
+    </Text>
+  ) : null;
+}
+
 export function DecisionFooter({ review }: { review: ClaimReview }) {
   const isOnline = useIsOnline();
   const { isLargeText } = useTheme();
@@ -40,12 +49,7 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
 
   return (
     <>
-      {/* Large text leaves no room here, and the screen's notice gives the same reason. */}
-      {rejectBlocker && !isLargeText && (
-        <Text variant="small" color="textMuted" align="center">
-          {BLOCKER_HINTS[rejectBlocker]}
-        </Text>
-      )}
+      {!isLargeText && <BlockerHint review={review} />}
       {canDecide ? (
         <>
           <OfflineHint />

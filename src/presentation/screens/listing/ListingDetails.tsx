@@ -98,7 +98,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
           tone="primary"
           icon="chef-hat"
           title={`Preparation date: ${formatDate(listing.prepDate)}`}
-          message="Freshly made, and ships within 24h."
+          message="Made fresh that day, then ships within 24h."
         />
       )}
       <ShopLink listing={listing} />

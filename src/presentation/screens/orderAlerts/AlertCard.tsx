@@ -15,13 +15,19 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { TrackingDetails } from '../../components/TrackingDetails';
 import { radii, sizes, spacing } from '../../theme';
-import { describeAlert } from './alertDescriptions';
+import { describeAlert, describeCommand } from './alertDescriptions';
 
 const COMMAND_BUTTONS = {
-  retry: { label: 'Retry', variant: 'primary' },
   mark_delivered: { label: 'Mark delivered', variant: 'secondary' },
   cancel: { label: 'Cancel and refund', variant: 'dangerSecondary' },
 } as const;
+
+/** A retry is named after the call that it repeats. */
+function describeButton(alert: OrderAlert, command: AlertCommand) {
+  return command === 'retry'
+    ? { label: describeCommand(alert, command).confirmLabel }
+    : COMMAND_BUTTONS[command];
+}
 
 interface Props {
   alert: OrderAlert;
@@ -70,8 +76,8 @@ export function AlertCard({ alert, onRequest }: Props) {
         {commands.map(command => (
           <Button
             key={command}
-            {...COMMAND_BUTTONS[command]}
-            accessibilityLabel={`${COMMAND_BUTTONS[command].label}: ${alert.title}`}
+            {...describeButton(alert, command)}
+            accessibilityLabel={`${describeButton(alert, command).label}: ${alert.title}`}
             size="compact"
             isDisabled={!isOnline}
             onPress={() => onRequest(command)}

@@ -1,3 +1,4 @@
+import { formatDayAndTime } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { formatDeadline, type Order } from '../../../domain/orders';
 import type { Schemas } from '../../../types/api';
@@ -108,7 +109,7 @@ function getBuyerNotice(order: Order, now: Date): NoticeProps {
 
 function getPayoutNotice(payout: Schemas['OrderPayout'], amount: string, now: Date): NoticeProps {
   if (payout.sentAt) {
-    const message = `Sent to the payout account ${formatDeadline(payout.sentAt)}.`;
+    const message = `${formatDayAndTime(payout.sentAt)}. We sent it to the payout account.`;
     return createNotice('success', 'banknote', `${amount} paid out`, message);
   }
   if (payout.status === 'failed') {

@@ -96,7 +96,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         <ListRow
           icon="mail"
           label="Email our team"
-          description={supportEmail}
+          // The zero-width space lets a long address wrap at the @.
+          description={supportEmail.replace('@', '@\u200b')}
           onPress={openMailApp}
         />
         <ListRow

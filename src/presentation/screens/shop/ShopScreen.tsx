@@ -1,7 +1,7 @@
 import { useListings, usePublicShopQuery } from '../../../data/queries/listings';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { ListingGrid, TileSkeleton } from '../../components/listings/ListingGrid';
+import { ListingGrid, TileSkeleton, useColumnCount } from '../../components/listings/ListingGrid';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -11,6 +11,7 @@ import { radii } from '../../theme';
 import { ShopSummary } from './ShopSummary';
 
 function ShopSkeleton() {
+  const columnCount = useColumnCount();
   return (
     <Skeleton>
       <Row gap="lg">
@@ -19,7 +20,7 @@ function ShopSkeleton() {
       </Row>
       <SkeletonBlock height={62} radius={radii.card} />
       <Row gap="md">
-        {[0, 1].map(index => (
+        {Array.from({ length: columnCount }, (_, index) => (
           <Column key={index} flex={1}>
             <TileSkeleton />
           </Column>

@@ -72,6 +72,7 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
     <ScreenFrame header={<Header title="Find a listing" />} background="grouped">
       <View style={styles.field}>
         <SearchField
+          isOnGroupedBackground
           placeholder="Search listings on sale"
           value={typedText}
           onChangeText={setTypedText}

@@ -1,0 +1,15 @@
+import { formatDay } from './dates';
+
+const SUNDAY = new Date(2027, 0, 10, 12);
+
+it('names a day of the coming week by its weekday', () => {
+  expect(formatDay('2027-01-13', SUNDAY)).toBe('Wed');
+});
+
+it('names a day of the past week by its date', () => {
+  expect(formatDay('2027-01-06', SUNDAY)).toMatch(/^(Jan 6|6 Jan)$/);
+});
+
+it('names the previous day “Yesterday”', () => {
+  expect(formatDay('2027-01-09', SUNDAY)).toBe('Yesterday');
+});
