@@ -66,8 +66,8 @@ test('staff read why a payout was refused, and retry it', async ({ api, openApp 
   await expect(page.getByText('The bank account is closed.')).toBeVisible();
   await api.setGateway({ payoutOutcome: 'succeed' });
 
-  await page.getByRole('button', { name: 'Send payout' }).click();
-  await pressSheetButton(page, 'Send payout');
+  await page.getByRole('button', { name: 'Retry payout' }).click();
+  await pressSheetButton(page, 'Retry payout');
 
   await expect(page.getByText('No order alerts')).toBeVisible();
   expect(await listTransferredAmounts(api, 'payout')).toEqual([4500]);

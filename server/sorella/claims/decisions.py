@@ -56,7 +56,7 @@ def refund_claim(context: Context, staff: User, claim: Claim) -> None:
             raise ApiError(
                 504,
                 "refund_unconfirmed",
-                "The payment service hasn’t confirmed the refund. Retrying is safe.",
+                "The payment provider hasn’t confirmed the refund. Retrying is safe.",
             )
 
 

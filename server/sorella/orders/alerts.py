@@ -153,5 +153,5 @@ def check_retry_outcome(outcome: PaymentOutcome) -> None:
             raise ApiError(
                 504,
                 "transfer_unconfirmed",
-                "The payment service hasn’t confirmed it yet. Retrying is safe.",
+                "The payment provider hasn’t confirmed it yet. Retrying is safe.",
             )

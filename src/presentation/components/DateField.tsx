@@ -47,7 +47,7 @@ export function DateField({
           Boolean(fieldProps.error) && styles.invalid,
         ]}
       >
-        <Column flex={1}>
+        <Column flex={1} style={styles.displayedValue}>
           <Text variant="input" color={value ? 'text' : 'textMuted'}>
             {valueText}
           </Text>

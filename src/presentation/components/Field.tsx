@@ -48,7 +48,7 @@ export function Field({
             {label}
           </Text>
           {counter ? (
-            <Text variant="small" color="textMuted">
+            <Text variant="small" color="textMuted" style={styles.counter}>
               {counter}
             </Text>
           ) : null}
@@ -69,4 +69,8 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  label: { flexShrink: 1 },
+  counter: { flexShrink: 0 },
+});

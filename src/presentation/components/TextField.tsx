@@ -120,5 +120,6 @@ export const useInputStyles = createStylesHook(({ colors, typography }) => ({
     fontSize: typography.input.fontSize,
     color: colors.text,
   },
+  displayedValue: { paddingVertical: spacing.md },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 }));

@@ -57,7 +57,7 @@ export function PaymentSheet({ isOpen, onClose, totalMinor, order, onPay, isBusy
         <Notice {...notice} />
       ) : (
         <Text variant="small" color="textMuted" align="center">
-          We hold your money until you’ve had time to check the item.
+          We hold your money while you check the item.
         </Text>
       )}
       <OfflineHint />

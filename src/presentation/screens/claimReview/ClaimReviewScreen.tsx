@@ -80,8 +80,11 @@ function LoadedReview({
       onRefresh={onRefresh}
       footer={<DecisionFooter review={review} />}
     >
-      {isLargeText && <BlockerHint review={review} />}
       {notice && <Notice {...notice} />}
+      {/* The other blockers have a notice that says the same. */}
+      {isLargeText && review.rejectBlocker === 'refund_unconfirmed' && (
+        <BlockerHint review={review} />
+      )}
       {review.allowedActions.includes('mark_delivered') && <DeliveryNotice review={review} />}
       <EvidenceComparison review={review} />
       <SellerReply review={review} />

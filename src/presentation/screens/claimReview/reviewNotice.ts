@@ -10,7 +10,7 @@ function describeDecision(review: ClaimReview, decidedAt: string, staffId: strin
       tone: 'success',
       icon: 'circle-check',
       title: `Refunded by ${name}`,
-      message: `${time}. The payment service confirmed it, and both members have been told.`,
+      message: `${time}. The payment provider confirmed it, and both members have been told.`,
     };
   }
   return {
@@ -29,7 +29,7 @@ function describeRefund({ refundStatus, refundAttempts }: ClaimReview): NoticePr
         tone: 'primary',
         icon: 'loader',
         title: 'Refund in progress',
-        message: 'We’re waiting for the payment service. This screen updates by itself.',
+        message: 'We’re waiting for the payment provider. This screen updates by itself.',
       };
     case 'unconfirmed':
       return {
@@ -37,7 +37,7 @@ function describeRefund({ refundStatus, refundAttempts }: ClaimReview): NoticePr
         icon: 'clock-alert',
         title: 'Refund not confirmed',
         message:
-          'The payment service didn’t answer. Retrying is safe: she can only be refunded once.',
+          'The payment provider didn’t answer. Retrying is safe: she can only be refunded once.',
       };
     case 'overdue':
       return {
@@ -59,7 +59,7 @@ function describeRefund({ refundStatus, refundAttempts }: ClaimReview): NoticePr
         tone: 'danger',
         icon: 'circle-alert',
         title: 'Refund not sent',
-        message: 'The payment service has no record of it, so no money moved. Send it again.',
+        message: 'The payment provider has no record of it, so no money moved. Send it again.',
       };
     case 'none':
     case 'succeeded':

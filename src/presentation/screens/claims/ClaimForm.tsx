@@ -7,6 +7,7 @@ import { useConfig, useFormatMoney } from '../../../data/queries/config';
 import { CLAIM_REASONS, type ClaimFormValues, createClaimSchema } from '../../../domain/claimForm';
 import type { Claim } from '../../../domain/claims';
 import { createIdempotencyKey } from '../../../domain/idempotency';
+import type { Order } from '../../../domain/orders';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { DetailRow } from '../../components/DetailRow';
 import { Field } from '../../components/Field';
@@ -26,7 +27,7 @@ const EMPTY_CLAIM: ClaimFormValues = { reason: null, text: '', photos: [] };
 interface Props {
   title: string;
   draftKey: string;
-  order: { id: string; totalMinor: number };
+  order: Pick<Order, 'id' | 'referenceCode' | 'title' | 'totalMinor'>;
   onSent(claim: Claim): void;
 }
 
@@ -60,6 +61,9 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         </SubmitFooter>
       }
     >
+      <Text color="textMuted" numberOfLines={2}>
+        {order.title} · Order {order.referenceCode}
+      </Text>
       <Field error={reason.fieldState.error?.message}>
         <Text variant="heading" role="heading">
           What’s wrong?

@@ -41,7 +41,7 @@ export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>)
             <ClosedForm
               headerTitle={TITLE}
               title="This order can’t be reported"
-              message="Protection runs from pickup until you confirm the order, or for 3 days after delivery."
+              message="Protection starts at pickup. It ends when you confirm the order or 3 days after delivery, whichever comes first."
               action={{ label: 'Back to order', onPress: navigation.goBack }}
             />
           );

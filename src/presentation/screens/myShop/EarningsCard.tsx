@@ -24,7 +24,14 @@ function formatNextPayout(earnings: Schemas['EarningsResponse']): string {
   return new Date(dueAt) <= new Date() ? 'On its way' : formatDay(dueAt);
 }
 
-function Figure({ label, value, variant }: { label: string; value: string; variant: TextVariant }) {
+interface FigureProps {
+  label: string;
+  value: string;
+  caption?: string;
+  variant: TextVariant;
+}
+
+function Figure({ label, value, caption, variant }: FigureProps) {
   return (
     <Column accessible style={styles.figure}>
       <Text variant="small" color="onBrand">
@@ -33,6 +40,11 @@ function Figure({ label, value, variant }: { label: string; value: string; varia
       <Text variant={variant} color="onBrand">
         {value}
       </Text>
+      {caption ? (
+        <Text variant="small" color="onBrand">
+          {caption}
+        </Text>
+      ) : null}
     </Column>
   );
 }
@@ -40,7 +52,7 @@ function Figure({ label, value, variant }: { label: string; value: string; varia
 export function EarningsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={176} radius={radii.sheet} />
+      <SkeletonBlock height={212} radius={radii.sheet} />
     </Skeleton>
   );
 }
@@ -68,11 +80,26 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
         </Row>
       )}
       <Row>
-        <Figure label="Total earnings" value={formatMoney(earnings.totalMinor)} variant="display" />
+        <Figure
+          label="Total earnings"
+          value={formatMoney(earnings.totalMinor)}
+          caption="From completed orders"
+          variant="display"
+        />
       </Row>
       <Row gap="md" align="flex-start" isWrapping>
-        <Figure label="Pending" value={formatMoney(earnings.pendingMinor)} variant="heading" />
-        <Figure label="Next payout" value={formatNextPayout(earnings)} variant="heading" />
+        <Figure
+          label="Pending"
+          value={formatMoney(earnings.pendingMinor)}
+          caption="Includes open orders"
+          variant="heading"
+        />
+        <Figure
+          label="Next payout"
+          value={formatNextPayout(earnings)}
+          caption={earnings.nextPayout ? formatMoney(earnings.nextPayout.amountMinor) : undefined}
+          variant="heading"
+        />
       </Row>
     </BrandGradient>
   );

@@ -65,7 +65,7 @@ export function AlertCard({ alert, onRequest }: Props) {
       {/* Offline, the buttons are disabled and a keyboard would have nothing to scroll to. */}
       <View accessible tabIndex={0}>
         <Notice tone="warning" {...describeAlert(alert)}>
-          {alert.reason && <Text variant="label">The payment service said: {alert.reason}</Text>}
+          {alert.reason && <Text variant="label">The payment provider said: {alert.reason}</Text>}
         </Notice>
       </View>
       {isInTransit && alert.trackingNo && alert.pickupWindow && (

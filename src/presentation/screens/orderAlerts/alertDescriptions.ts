@@ -92,7 +92,7 @@ function describeRetry(alert: OrderAlert): Omit<CommandDescription, 'icon'> {
       return {
         title: `Retry the ${formatMoney(alert.totalMinor, alert.currency)} refund?`,
         message: `Retrying is safe: ${alert.buyerName} can only be refunded once.`,
-        confirmLabel: 'Send refund',
+        confirmLabel: 'Retry refund',
         successMessage: 'Refund sent',
       };
     case 'payout_failed':
@@ -100,7 +100,7 @@ function describeRetry(alert: OrderAlert): Omit<CommandDescription, 'icon'> {
       return {
         title: `Retry the ${formatMoney(alert.netMinor, alert.currency)} payout?`,
         message: `Retrying is safe: ${alert.shopName} can only be paid once.`,
-        confirmLabel: 'Send payout',
+        confirmLabel: 'Retry payout',
         successMessage: 'Payout sent',
       };
   }

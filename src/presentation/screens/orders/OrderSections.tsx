@@ -30,7 +30,7 @@ export function StatusSection({ order }: Props) {
 
 export function ItemSection({ order }: Props) {
   const navigation = useNavigation();
-  const counterparty = order.role === 'buyer' ? order.shopName : `Sold to ${order.buyerName}`;
+  const counterparty = order.role === 'buyer' ? order.shopName : `Ordered by ${order.buyerName}`;
   return (
     <RowGroup>
       <ItemRow

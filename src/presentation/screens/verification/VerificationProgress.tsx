@@ -50,7 +50,7 @@ export function VerificationProgress() {
         <Timeline
           steps={[
             { label: 'Details sent', status: 'done' },
-            { label: 'Checked by our team', status: isApproved ? 'done' : 'current' },
+            { label: 'Review by our team', status: isApproved ? 'done' : 'current' },
             { label: 'Buy, sell and message', status: isApproved ? 'done' : 'upcoming' },
           ]}
         />
