@@ -52,7 +52,7 @@ function Figure({ label, value, caption, variant }: FigureProps) {
 export function EarningsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={212} radius={radii.sheet} />
+      <SkeletonBlock height={194} radius={radii.sheet} />
     </Skeleton>
   );
 }
@@ -80,12 +80,7 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
         </Row>
       )}
       <Row>
-        <Figure
-          label="Total earnings"
-          value={formatMoney(earnings.totalMinor)}
-          caption="From completed orders"
-          variant="display"
-        />
+        <Figure label="Total earnings" value={formatMoney(earnings.totalMinor)} variant="display" />
       </Row>
       <Row gap="md" align="flex-start" isWrapping>
         <Figure
@@ -108,5 +103,5 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: 18, borderRadius: radii.sheet },
   name: { flexShrink: 1 },
-  figure: { flexGrow: 1, minWidth: 110 },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 110 },
 });
