@@ -70,7 +70,7 @@ const SCREENS: Record<string, Screen> = {
   'staff-shop-orders': { emptyText: 'No sales yet' },
   'staff-reports': { emptyText: 'No open reports' },
   'staff-report-conversation': {},
-  'staff-listing-search': { emptyText: 'Nothing found' },
+  'staff-listing-search': { emptyText: 'No listings on sale' },
 };
 
 /** The parts of a screen that load on their own: the loaded scene, and the part's API path. */

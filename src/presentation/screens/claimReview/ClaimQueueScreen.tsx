@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
 import { useSearchText } from '../../hooks/useSearchText';
+import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
 const STATUS_LABELS = { open: 'Open', decided: 'Decided' };
@@ -30,7 +31,7 @@ const EMPTY_STATES = {
   },
 } as const;
 
-export function ClaimQueueScreen() {
+export function ClaimQueueScreen({ navigation }: ScreenProps<'ClaimQueue'>) {
   const [status, setStatus] = useState<keyof typeof STATUS_LABELS>('open');
   const { typedText, setTypedText, searchText: reference, applyText } = useSearchText();
   const query = useClaimQueueQuery(reference ? { status, q: reference } : { status });
@@ -65,7 +66,10 @@ export function ClaimQueueScreen() {
               action={{ label: 'Clear search', onPress: () => applyText('') }}
             />
           ) : (
-            <EmptyState {...EMPTY_STATES[status]} />
+            <EmptyState
+              {...EMPTY_STATES[status]}
+              action={{ label: 'Back to Staff', onPress: navigation.goBack }}
+            />
           )
         }
       />

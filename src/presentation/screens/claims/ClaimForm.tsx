@@ -61,9 +61,14 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         </SubmitFooter>
       }
     >
-      <Text color="textMuted" numberOfLines={2}>
-        {order.title} · Order {order.referenceCode}
-      </Text>
+      <Column>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {order.title}
+        </Text>
+        <Text variant="small" color="textMuted">
+          Order {order.referenceCode}
+        </Text>
+      </Column>
       <Field error={reason.fieldState.error?.message}>
         <Text variant="heading" role="heading">
           What’s wrong?

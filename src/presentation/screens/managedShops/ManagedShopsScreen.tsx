@@ -12,10 +12,11 @@ import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { RowsSkeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ActiveShopCard, RequestCard } from './ShopCards';
 
-export function ManagedShopsScreen() {
+export function ManagedShopsScreen({ navigation }: ScreenProps<'ManagedShops'>) {
   const [section, setSection] = useState<'requested' | 'active'>('requested');
   const orderCounts = [...(useWaitingOrderCountsQuery().data?.values() ?? [])];
   const orderCount = orderCounts.reduce((sum, count) => sum + count, 0);
@@ -37,6 +38,7 @@ export function ManagedShopsScreen() {
         icon="store"
         title="No managed shops yet"
         message="A shop appears here once its request is approved."
+        action={{ label: 'Back to Staff', onPress: navigation.goBack }}
       />
     );
   return (

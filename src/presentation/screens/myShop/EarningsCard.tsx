@@ -86,7 +86,7 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
         <Figure
           label="Pending"
           value={formatMoney(earnings.pendingMinor)}
-          caption="Includes open orders"
+          caption="With open orders"
           variant="heading"
         />
         <Figure

@@ -97,10 +97,12 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
           <EmptyState
             icon="search-x"
             tone="neutral"
-            title="Nothing found"
+            title={typedText ? 'Nothing found' : 'No listings on sale'}
             message="Only listings that are on sale appear here."
             action={
-              typedText ? { label: 'Show all listings', onPress: () => applyText('') } : undefined
+              typedText
+                ? { label: 'Show all listings', onPress: () => applyText('') }
+                : { label: 'Back to Staff', onPress: navigation.goBack }
             }
           />
         }
