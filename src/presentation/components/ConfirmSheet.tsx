@@ -7,7 +7,7 @@ import { ErrorNotice } from './ErrorNotice';
 import type { IconName } from './Icon';
 import { OfflineHint } from './Offline';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
+import { SheetFooter } from './SheetFooter';
 import { StatusHero } from './StatusHero';
 
 interface Props extends PropsWithChildren {
@@ -55,8 +55,8 @@ export function ConfirmSheet({
         iconSize={68}
       />
       {children}
-      <ErrorNotice error={error} />
-      <Column gap="xs">
+      <SheetFooter>
+        <ErrorNotice error={error} />
         {!isAvailableOffline && <OfflineHint />}
         <Button
           label={confirmLabel}
@@ -66,7 +66,7 @@ export function ConfirmSheet({
           onPress={onConfirm}
         />
         <Button label={cancelLabel} variant="text" isDisabled={isBusy} onPress={onClose} />
-      </Column>
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { useIosAnnouncement } from '../hooks/useAnnouncement';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** The fields of a screen that show an error. `Screen` scrolls to the topmost. */
+/** The fields of a screen or sheet that show an error. Submitting scrolls to the topmost. */
 export const InvalidFieldsContext = createContext<Set<View> | null>(null);
 
 export interface FieldProps {

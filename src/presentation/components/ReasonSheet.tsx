@@ -8,6 +8,7 @@ import { Chip, ChipGroup } from './Chip';
 import { ErrorNotice } from './ErrorNotice';
 import { OfflineHint } from './Offline';
 import { Sheet } from './Sheet';
+import { SheetFooter } from './SheetFooter';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
@@ -44,6 +45,7 @@ function ReasonForm({
   const isOnline = useIsOnline();
   const [reason, setReason] = useState(initialReason);
   const [fieldError, setFieldError] = useState<string>();
+  const [submitCount, setSubmitCount] = useState(0);
 
   function changeReason(text: string) {
     setReason(text);
@@ -52,6 +54,7 @@ function ReasonForm({
   }
 
   function submitReason() {
+    setSubmitCount(submitCount + 1);
     const requiredMessage = 'Choose a reason or write one.';
     const result = createTextSchema({ maxLength, requiredMessage, isMultiline: true }).safeParse(
       reason,
@@ -85,15 +88,17 @@ function ReasonForm({
         characterLimit={maxLength}
         error={fieldError}
       />
-      <ErrorNotice error={error} />
-      <OfflineHint />
-      <Button
-        label={confirmLabel}
-        variant="danger"
-        isBusy={isBusy}
-        isDisabled={!isOnline}
-        onPress={submitReason}
-      />
+      <SheetFooter submitCount={submitCount}>
+        <ErrorNotice error={error} />
+        <OfflineHint />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          isBusy={isBusy}
+          isDisabled={!isOnline}
+          onPress={submitReason}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Dimensions, type LayoutChangeEvent, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useErrorScroll, useSubmitEffect } from '../hooks/useErrorScroll';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useScrollEdge } from '../hooks/useScrollEdge';
 import { createStylesHook, shadows, spacing, useTheme } from '../theme';
@@ -58,41 +59,16 @@ interface Props extends FrameProps {
   submitCount?: number;
 }
 
-/** Returns the offset that shows `field` from its top or, if it is tall, its closing error line. */
-function measureScrollOffset(field: View, container: View): Promise<number> {
-  const visibleHeight = Dimensions.get('window').height / 2;
-  return new Promise(resolve =>
-    field.measureLayout(container, (_left, top, _width, height) =>
-      resolve(Math.max(top - spacing.md, top + height - visibleHeight)),
-    ),
-  );
-}
-
 /** A scrolling screen that keeps the focused field clear of the keyboard and the footer. */
 export function Screen({ footer, onRefresh, submitCount = 0, children, ...frameProps }: Props) {
   const styles = useStyles();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const [invalidFields] = useState(() => new Set<View>());
+  const { invalidFields, scrollToFirstError } = useErrorScroll(scrollRef, contentRef);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomClearance = useBottomClearance();
   const { scrollEdge, onScroll } = useScrollEdge();
-
-  useEffect(() => {
-    if (submitCount === 0) {
-      return;
-    }
-    // Fields show their errors in their own renders, which can follow this one.
-    const frame = requestAnimationFrame(async () => {
-      const offsets = await Promise.all(
-        [...invalidFields].map(field => measureScrollOffset(field, contentRef.current!)),
-      );
-      if (offsets.length > 0) {
-        scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
-      }
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [submitCount, invalidFields]);
+  useSubmitEffect(submitCount, scrollToFirstError);
 
   return (
     <ScreenFrame {...frameProps}>

@@ -2,31 +2,27 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import {
-  createContext,
-  type PropsWithChildren,
-  useCallback,
-  useEffect,
-  useId,
-  useRef,
-  useState,
-} from 'react';
+import { Portal, PortalHost } from '@gorhom/portal';
+import { type PropsWithChildren, useCallback, useEffect, useId, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useErrorScroll } from '../hooks/useErrorScroll';
 import { createStylesHook, radii, spacing } from '../theme';
+import { InvalidFieldsContext } from './Field';
+import { SheetContext } from './SheetFooter';
 import { useRegisterSheet } from './SheetHost';
 import { Text } from './Text';
 
 const CLOSE_DURATION_MS = 200;
 const FIELD_LABEL_CLEARANCE = 56;
-
-export const IsInSheetContext = createContext(false);
+const HANDLE_HEIGHT = 24;
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -52,11 +48,17 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const footerHostName = useId();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const topInset = insets.top + spacing.sm;
+  const isScrollable = topInset + HANDLE_HEIGHT + contentHeight > useSafeAreaFrame().height;
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
+  const { invalidFields, scrollToFirstError } = useErrorScroll(scrollRef, contentRef);
   useRegisterSheet(isOpen);
   useAnnouncement(isOpen ? title : undefined);
 
-  // A tall sheet shrinks above the keyboard, which can leave the focused field out of view.
-  // Scrolling the field to the top also brings in as much as possible of the buttons below it.
+  // A tall sheet shrinks above the keyboard, which can leave the focused field under the footer.
   function revealFocusedField() {
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current!, (_left, top) =>
       scrollRef.current?.scrollTo({ y: Math.max(top - FIELD_LABEL_CLEARANCE, 0), animated: false }),
@@ -96,6 +98,18 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
     [isLocked, styles],
   );
 
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...props}>
+        <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <PortalHost name={footerHostName} />
+        </View>
+        <View style={[styles.footerInset, { height: bottomInset }]} />
+      </BottomSheetFooter>
+    ),
+    [footerHostName, bottomInset, styles],
+  );
+
   return (
     <View
       role="dialog"
@@ -110,12 +124,13 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={insets.top + spacing.sm}
+        topInset={topInset}
         enablePanDownToClose={!isLocked}
         keyboardBlurBehavior="restore"
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        footerComponent={renderFooter}
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView
@@ -126,14 +141,18 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
           <View
             ref={contentRef}
             collapsable={false}
-            style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+            onFocus={revealFocusedField}
+            style={[styles.content, { paddingBottom: footerHeight + bottomInset }]}
           >
             {!isTitleHidden && (
               <Text variant="title" role="heading">
                 {title}
               </Text>
             )}
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            <SheetContext value={{ footerHostName, isScrollable, scrollToFirstError }}>
+              <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+            </SheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -143,7 +162,8 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
 
 /**
  * A modal bottom sheet, sized to its content and drawn above the navigator. Its children render
- * in a portal, so keep the state of a text input in a component inside the sheet.
+ * in a portal, so keep the state of a text input in a component inside the sheet. Put its
+ * actions in a `SheetFooter`.
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
@@ -183,12 +203,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   backdrop: { backgroundColor: colors.scrim },
+  footerInset: { backgroundColor: colors.card },
   closing: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginVertical: 10,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },

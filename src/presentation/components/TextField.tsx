@@ -11,7 +11,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { countCharacters } from '../../domain/text';
 import { createStylesHook, radii, sizes, spacing, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
-import { IsInSheetContext } from './Sheet';
+import { SheetContext } from './SheetFooter';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'counter'> {
   label: string;
@@ -23,7 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<Fiel
 
 /** A sheet moves above the keyboard only for its own input component. */
 export function useInputComponent(): typeof TextInput {
-  return useContext(IsInSheetContext)
+  return useContext(SheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
 }

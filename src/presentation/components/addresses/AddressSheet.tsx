@@ -17,6 +17,7 @@ import { OfflineHint } from '../Offline';
 import { OptionCard } from '../OptionCard';
 import { SectionPlaceholder } from '../SectionPlaceholder';
 import { Sheet } from '../Sheet';
+import { SheetFooter } from '../SheetFooter';
 import { RowsSkeleton } from '../Skeleton';
 import { Column } from '../Stack';
 import { AddressFields } from './AddressFields';
@@ -55,8 +56,9 @@ function NewAddressForm({ typedValuesRef, isFirstAddress, onCreated, onCancel }:
   return (
     <>
       <AddressFields form={form} />
-      <ErrorNotice error={hasFieldErrors(creation.error) ? null : creation.error} />
-      <Column gap="xs">
+      {!isFirstAddress && <Button label="Use a saved address" variant="text" onPress={onCancel} />}
+      <SheetFooter submitCount={form.formState.submitCount}>
+        <ErrorNotice error={hasFieldErrors(creation.error) ? null : creation.error} />
         <OfflineHint />
         <Button
           label="Save address"
@@ -64,10 +66,7 @@ function NewAddressForm({ typedValuesRef, isFirstAddress, onCreated, onCancel }:
           isDisabled={!isOnline}
           onPress={form.handleSubmit(saveAddress)}
         />
-        {!isFirstAddress && (
-          <Button label="Use a saved address" variant="text" onPress={onCancel} />
-        )}
-      </Column>
+      </SheetFooter>
     </>
   );
 }
@@ -131,12 +130,14 @@ function AddressChooser({
         ))}
       </Column>
       {addresses.length < maxAddressCount && (
-        <Button
-          label="Add an address"
-          icon="plus"
-          variant="secondary"
-          onPress={() => setIsAdding(true)}
-        />
+        <SheetFooter>
+          <Button
+            label="Add an address"
+            icon="plus"
+            variant="secondary"
+            onPress={() => setIsAdding(true)}
+          />
+        </SheetFooter>
       )}
     </>
   );

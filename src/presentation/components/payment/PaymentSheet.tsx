@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { OfflineHint } from '../Offline';
 import { Sheet } from '../Sheet';
+import { SheetFooter } from '../SheetFooter';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -60,18 +61,20 @@ export function PaymentSheet({ isOpen, onClose, totalMinor, order, onPay, isBusy
           We hold your money while you check the item.
         </Text>
       )}
-      <OfflineHint />
-      {notice && !notice.canRetry ? (
-        <Button label="Close" variant="secondary" onPress={onClose} />
-      ) : (
-        <Button
-          label={isBusy ? 'Paying…' : payLabel}
-          icon={notice ? undefined : 'lock'}
-          isBusy={isBusy}
-          isDisabled={!isOnline || !methodQuery.data?.label}
-          onPress={submitPayment}
-        />
-      )}
+      <SheetFooter>
+        <OfflineHint />
+        {notice && !notice.canRetry ? (
+          <Button label="Close" variant="secondary" onPress={onClose} />
+        ) : (
+          <Button
+            label={isBusy ? 'Paying…' : payLabel}
+            icon={notice ? undefined : 'lock'}
+            isBusy={isBusy}
+            isDisabled={!isOnline || !methodQuery.data?.label}
+            onPress={submitPayment}
+          />
+        )}
+      </SheetFooter>
     </Sheet>
   );
 }

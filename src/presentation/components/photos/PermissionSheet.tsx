@@ -3,6 +3,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { SheetFooter } from '../SheetFooter';
 import { StatusHero } from '../StatusHero';
 import { useShowToast } from '../Toast';
 
@@ -38,15 +39,17 @@ export function PermissionSheet({
         title={title}
         message={message}
       />
-      {isCamera && <Button label="Choose from gallery" onPress={onChooseGallery} />}
-      <Button
-        label="Open Settings"
-        variant={isCamera ? 'secondary' : 'primary'}
-        onPress={() => {
-          onClose();
-          photoPicker.openSettings().catch(() => showToast('We couldn’t open Settings.'));
-        }}
-      />
+      <SheetFooter>
+        {isCamera && <Button label="Choose from gallery" onPress={onChooseGallery} />}
+        <Button
+          label="Open Settings"
+          variant={isCamera ? 'secondary' : 'primary'}
+          onPress={() => {
+            onClose();
+            photoPicker.openSettings().catch(() => showToast('We couldn’t open Settings.'));
+          }}
+        />
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import { ErrorNotice } from '../ErrorNotice';
 import { Field } from '../Field';
 import { OfflineHint } from '../Offline';
 import { Sheet } from '../Sheet';
+import { SheetFooter } from '../SheetFooter';
 import { Text } from '../Text';
 import { FormTextField } from '../TextField';
 import { useShowToast } from '../Toast';
@@ -98,14 +99,16 @@ export function ReportSheet({ isOpen, onClose, subject, subjectType }: Props) {
         multiline
         characterLimit={maxReasonLength}
       />
-      <ErrorNotice error={mutation.error} />
-      <OfflineHint />
-      <Button
-        label="Send report"
-        isBusy={mutation.isPending}
-        isDisabled={!isOnline}
-        onPress={form.handleSubmit(sendReport)}
-      />
+      <SheetFooter submitCount={form.formState.submitCount}>
+        <ErrorNotice error={mutation.error} />
+        <OfflineHint />
+        <Button
+          label="Send report"
+          isBusy={mutation.isPending}
+          isDisabled={!isOnline}
+          onPress={form.handleSubmit(sendReport)}
+        />
+      </SheetFooter>
     </Sheet>
   );
 }

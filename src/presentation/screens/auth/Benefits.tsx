@@ -2,7 +2,6 @@ import { IconCircle } from '../../components/IconCircle';
 import { IconList, type IconListItem } from '../../components/IconList';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useTheme } from '../../theme';
 
 const BENEFITS: IconListItem[] = [
   {
@@ -22,9 +21,9 @@ export function BenefitList() {
   return <IconList items={BENEFITS} />;
 }
 
-/** The benefits side by side. Large text leaves no room for them. */
+/** The benefits side by side. */
 export function BenefitStrip() {
-  return useTheme().isLargeText ? null : (
+  return (
     <Row gap="xs" align="flex-start">
       {BENEFITS.map(({ icon, title }) => (
         <Column key={title} flex={1} gap="xs" align="center">

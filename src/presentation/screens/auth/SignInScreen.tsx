@@ -19,6 +19,7 @@ import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme';
 import { BenefitStrip } from './Benefits';
 import { BrandScreen } from './BrandScreen';
 import { CallingCodeButton } from './CallingCodeButton';
@@ -38,6 +39,7 @@ const INTRODUCTIONS = {
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const mode = route.params?.mode ?? 'signIn';
   const isCreatingAccount = mode === 'createAccount';
+  const { isLargeText } = useTheme();
   const isOnline = useIsOnline();
   const hasExpired = useSession(state => state.hasExpired);
   const [region, setRegion] = useState(useConfig().phoneRegion);
@@ -72,14 +74,31 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     });
   });
 
+  const actions = (
+    <>
+      <ErrorNotice error={hasFieldErrors(codeRequest.error) ? null : codeRequest.error} />
+      <OfflineHint />
+      <Button
+        label={isRetryableError(codeRequest.error) ? 'Retry' : 'Send code'}
+        isBusy={codeRequest.isPending}
+        isDisabled={!isOnline}
+        onPress={requestCode}
+      />
+    </>
+  );
+
   return (
-    <BrandScreen>
+    <BrandScreen
+      actions={actions}
+      footnote={!isCreatingAccount && !hasExpired && <BenefitStrip />}
+      submitCount={form.formState.submitCount}
+    >
       <SegmentedControl options={MODE_LABELS} value={mode} onChange={changeMode} />
       <Column>
         <Text variant="title" role="heading">
           {INTRODUCTIONS[mode].title}
         </Text>
-        <Text color="textMuted">{INTRODUCTIONS[mode].message}</Text>
+        {!isLargeText && <Text color="textMuted">{INTRODUCTIONS[mode].message}</Text>}
       </Column>
       {hasExpired && !isCreatingAccount && (
         <Notice
@@ -119,17 +138,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           onSubmitEditing={() => requestCode()}
         />
       )}
-      <ErrorNotice error={hasFieldErrors(codeRequest.error) ? null : codeRequest.error} />
-      <Column gap="xs">
-        <OfflineHint />
-        <Button
-          label={isRetryableError(codeRequest.error) ? 'Retry' : 'Send code'}
-          isBusy={codeRequest.isPending}
-          isDisabled={!isOnline}
-          onPress={requestCode}
-        />
-      </Column>
-      {!isCreatingAccount && !hasExpired && <BenefitStrip />}
+      {/* With large text it would push the fields off the screen. */}
+      {isLargeText && <Text color="textMuted">{INTRODUCTIONS[mode].message}</Text>}
     </BrandScreen>
   );
 }

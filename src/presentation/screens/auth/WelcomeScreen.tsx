@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -9,25 +8,29 @@ import { BenefitList } from './Benefits';
 import { BrandScreen } from './BrandScreen';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const actions = (
+    <>
+      <Button
+        label="Create account"
+        onPress={() => navigation.navigate('SignIn', { mode: 'createAccount' })}
+      />
+      <Button
+        label="Sign in"
+        variant="secondary"
+        onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
+      />
+    </>
+  );
   return (
-    <BrandScreen>
+    <BrandScreen actions={actions}>
       <Text variant="title" role="heading">
         New, pre-loved and handmade
       </Text>
-      <BenefitList />
-      <Column gap="sm" style={styles.buttons}>
-        <Button
-          label="Create account"
-          onPress={() => navigation.navigate('SignIn', { mode: 'createAccount' })}
-        />
-        <Button
-          label="Sign in"
-          variant="secondary"
-          onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
-        />
-      </Column>
+      <View style={styles.benefits}>
+        <BenefitList />
+      </View>
     </BrandScreen>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ benefits: { marginBottom: spacing.sm } });

@@ -12,6 +12,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { OfflineHint } from '../../components/Offline';
 import { Sheet } from '../../components/Sheet';
+import { SheetFooter } from '../../components/SheetFooter';
 import { FormTextField } from '../../components/TextField';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 
@@ -50,14 +51,16 @@ function RenameForm({ initialName, onNameChange, onSaved }: FormProps) {
         onChange={event => onNameChange(event.nativeEvent.text)}
         onSubmitEditing={() => saveName()}
       />
-      <ErrorNotice error={renaming.error} />
-      <OfflineHint />
-      <Button
-        label="Save name"
-        isBusy={renaming.isPending}
-        isDisabled={!isOnline}
-        onPress={saveName}
-      />
+      <SheetFooter submitCount={form.formState.submitCount}>
+        <ErrorNotice error={renaming.error} />
+        <OfflineHint />
+        <Button
+          label="Save name"
+          isBusy={renaming.isPending}
+          isDisabled={!isOnline}
+          onPress={saveName}
+        />
+      </SheetFooter>
     </>
   );
 }

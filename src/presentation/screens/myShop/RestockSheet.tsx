@@ -13,6 +13,7 @@ import { OfflineHint } from '../../components/Offline';
 import { PrepDateField } from '../../components/PrepDateField';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Sheet } from '../../components/Sheet';
+import { SheetFooter } from '../../components/SheetFooter';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 
@@ -73,14 +74,16 @@ function RestockForm({ item, onClose }: Omit<Props, 'isOpen'>) {
           onChange={setChosenQuantity}
         />
       </Field>
-      <ErrorNotice error={restocking.error} />
-      <OfflineHint />
-      <Button
-        label={isOnSale ? 'Save' : 'Put back on sale'}
-        isBusy={restocking.isPending || restocking.isSuccess}
-        isDisabled={!isOnline}
-        onPress={restockListing}
-      />
+      <SheetFooter>
+        <ErrorNotice error={restocking.error} />
+        <OfflineHint />
+        <Button
+          label={isOnSale ? 'Save' : 'Put back on sale'}
+          isBusy={restocking.isPending || restocking.isSuccess}
+          isDisabled={!isOnline}
+          onPress={restockListing}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -20,10 +20,10 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
+import { SheetFooter } from '../../components/SheetFooter';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
-import { spacing } from '../../theme';
 
 const CONDITION_OPTIONS = { any: 'Any', ...CONDITION_LABELS };
 
@@ -34,7 +34,7 @@ interface FormProps {
 
 function FilterForm({ filters, onApply }: FormProps) {
   const { currency, limits } = useConfig();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: createFilterFormValues(filters),
     resolver: zodResolver(createFilterSchema(limits)),
   });
@@ -95,15 +95,17 @@ function FilterForm({ filters, onApply }: FormProps) {
         enterKeyHint="search"
         onSubmitEditing={applyFilters}
       />
-      <Row gap="sm" isWrapping style={styles.actions}>
-        <Button
-          label="Reset"
-          variant="secondary"
-          onPress={() => reset(createFilterFormValues({}))}
-          style={styles.resetButton}
-        />
-        <Button label="Show results" onPress={applyFilters} style={styles.applyButton} />
-      </Row>
+      <SheetFooter submitCount={formState.submitCount}>
+        <Row gap="sm" isWrapping>
+          <Button
+            label="Reset"
+            variant="secondary"
+            onPress={() => reset(createFilterFormValues({}))}
+            style={styles.resetButton}
+          />
+          <Button label="Show results" onPress={applyFilters} style={styles.applyButton} />
+        </Row>
+      </SheetFooter>
     </>
   );
 }
@@ -123,7 +125,6 @@ export function FilterSheet({ isOpen, onClose, ...formProps }: Props) {
 
 const styles = StyleSheet.create({
   priceField: { flex: 1 },
-  actions: { marginTop: spacing.xs },
   resetButton: { flexGrow: 1 },
   applyButton: { flexGrow: 2 },
 });
