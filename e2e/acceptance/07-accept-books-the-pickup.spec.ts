@@ -15,6 +15,6 @@ test('Acceptance check 7: accepting shows the tracking number and pickup window 
   const buyerPage = await openOrder(openApp, buyer, order);
   for (const page of [sellerPage, buyerPage]) {
     await expect(page.getByText(trackingNo)).toBeVisible();
-    await expect(page.getByText(/10:00\sAM\W+12:00\sPM/)).toBeVisible();
+    await expect(page.getByText(/10\sAM\W+12\sPM/)).toBeVisible();
   }
 });

@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatCount } from './text';
+import { formatCount, preventLineBreaks } from './text';
 
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
@@ -30,7 +30,7 @@ export function parseCalendarDate(calendarDate: string): Date {
 
 /** Formats a calendar date or a time as in "14 Mar 1995". */
 export function formatDate(isoDate: string): string {
-  return dateFormat.format(parseISO(isoDate));
+  return preventLineBreaks(dateFormat.format(parseISO(isoDate)));
 }
 
 /** Formats as in "Mar 2026". */
@@ -39,7 +39,7 @@ export function formatMonth(isoTime: string): string {
 }
 
 export function formatTime(isoTime: string): string {
-  return timeFormat.format(parseISO(isoTime));
+  return preventLineBreaks(timeFormat.format(parseISO(isoTime)));
 }
 
 /**
@@ -52,7 +52,9 @@ export function formatDay(isoDate: string, now = new Date()): string {
   if (dayOffset >= -1 && dayOffset < 7) {
     return RELATIVE_DAY_NAMES[dayOffset] ?? weekdayFormat.format(date);
   }
-  return (Math.abs(dayOffset) < YEARLESS_DAY_COUNT ? dayFormat : dateFormat).format(date);
+  return Math.abs(dayOffset) < YEARLESS_DAY_COUNT
+    ? preventLineBreaks(dayFormat.format(date))
+    : formatDate(isoDate);
 }
 
 /** Formats as in "Tue, 19:42". */
@@ -62,10 +64,10 @@ export function formatDayAndTime(isoTime: string, now = new Date()): string {
 
 function formatMinutes(minuteCount: number): string {
   if (minuteCount < 60) {
-    return `${Math.max(minuteCount, 1)} min`;
+    return `${Math.max(minuteCount, 1)}\u00a0min`;
   }
   const hourCount = Math.floor(minuteCount / 60);
-  return hourCount < 48 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), 'day');
+  return hourCount < 48 ? `${hourCount}\u00a0h` : formatCount(Math.floor(hourCount / 24), 'day');
 }
 
 /** Formats the time since `isoTime` as in "17 h". */

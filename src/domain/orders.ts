@@ -1,6 +1,7 @@
 import type { Schemas } from '../types/api';
 import { formatDay, formatDayAndTime, formatTime } from './dates';
 import { CONDITION_LABELS, formatSize } from './listings';
+import { preventLineBreaks } from './text';
 
 export type Order = Schemas['OrderResponse'];
 export type OrderSummary = Schemas['OrderSummary'];
@@ -19,12 +20,11 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
   disputed: 'Problem reported',
 };
 
-/** Formats an ISO 8601 interval as in "Thu, 10:00–12:00". */
+/** Formats an ISO 8601 interval as in "Thu, 10:00–12:00" or "Thu, 10 AM–12 PM". */
 export function formatPickupWindow(interval: string): string {
   const [startsAt, endsAt] = interval.split('/');
-  // No-break spaces keep each time on one line.
-  const hours = `${formatTime(startsAt)}–${formatTime(endsAt)}`.replace(/\s/g, '\u00a0');
-  return `${formatDay(startsAt)}, ${hours}`;
+  const hours = `${formatTime(startsAt)}–${formatTime(endsAt)}`.replace(/:00(?=\s)/g, '');
+  return `${formatDay(startsAt)}, ${preventLineBreaks(hours)}`;
 }
 
 /** Formats a time for the middle of a sentence, as in "tomorrow, 14:05". */

@@ -27,7 +27,12 @@ export function convertDigitsToAscii(text: string): string {
   });
 }
 
-/** Formats as in "1 item" and "3 items". */
+/** Keeps `text` on one line, with no-break spaces and a word joiner after each dash. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00a0').replace(/[-–]/g, '$&\u2060');
+}
+
+/** Formats as in "1 item" and "3 items", with a no-break space after the number. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString()}\u00a0${count === 1 ? singular : plural}`;
 }

@@ -19,7 +19,7 @@ it('shows nothing before the first attempt', () => {
 
 it('gives the reason for a decline and the time left', () => {
   expect(getPaymentNotice(UNPAID_ORDER, DECLINE, NOW).message).toBe(
-    'Card expired. You haven’t been charged. You have 28 min left to pay.',
+    'Card expired. You haven’t been charged. You have 28\u00a0min left to pay.',
   );
 });
 

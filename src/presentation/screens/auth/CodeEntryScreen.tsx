@@ -6,6 +6,7 @@ import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../data/que
 import { useConfig } from '../../../data/queries/config';
 import { formatPhone } from '../../../domain/phones';
 import { CODE_LENGTH } from '../../../domain/signIn';
+import { preventLineBreaks } from '../../../domain/text';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
@@ -30,7 +31,8 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
   const [codeError, setCodeError] = useState<string>();
   const [resendCount, setResendCount] = useState(0);
   const isVerifying = verification.isPending || verification.isSuccess;
-  const destination = email ?? `the email address for ${formatPhone(phone, phoneRegion)}`;
+  const destination =
+    email ?? `the email address for ${preventLineBreaks(formatPhone(phone, phoneRegion))}`;
 
   function verifyCode(enteredCode: string) {
     if (enteredCode.length < CODE_LENGTH) {

@@ -12,7 +12,7 @@ import { Column, Row } from '../../components/Stack';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 const STATUS_PILLS: Record<User['verification'], StatusPillProps> = {
   none: { label: 'Not verified', tone: 'neutral', icon: 'circle-dashed' },
@@ -27,18 +27,20 @@ export function AccountHeader() {
   const { phoneRegion } = useConfig();
   const { displayName, authSubject, verification, rejectReason } = useMe();
   const openVerification = () => navigation.navigate('Verification');
+  const { isLargeText } = useTheme();
+  const Layout = isLargeText ? Column : Row;
   return (
     <>
       <Touchable accessibilityHint="Opens your verification" onPress={openVerification}>
-        <Row gap="lg" style={styles.header}>
-          <Avatar name={displayName} size={72} />
-          <Column flex={1} gap="xs" align="flex-start">
+        <Layout gap={isLargeText ? 'sm' : 'lg'} style={styles.header}>
+          <Avatar name={displayName} size={isLargeText ? 56 : 72} />
+          <Column flex={isLargeText ? undefined : 1} gap="xs" align="flex-start">
             <Text variant="title" numberOfLines={2} style={styles.name}>
               {displayName ?? formatPhone(authSubject ?? '', phoneRegion)}
             </Text>
             <StatusPill {...STATUS_PILLS[verification]} />
           </Column>
-        </Row>
+        </Layout>
       </Touchable>
       {verification === 'none' && (
         <Card>
