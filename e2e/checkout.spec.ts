@@ -38,7 +38,7 @@ test('a declined payment shows the reason, and Retry pays the same order', async
   await payTotal(page, '$55.00');
 
   await expect(page.getByRole('alert')).toContainText(
-    /Insufficient funds\. You haven’t been charged\. You have \d+ min left to pay\./,
+    /Insufficient funds\. You haven’t been charged\. You have \d+\smin left to pay\./,
   );
   await api.setGateway({ chargeOutcome: 'succeed' });
   await pressSheetButton(page, 'Retry');
@@ -133,4 +133,18 @@ test('Pay is disabled while offline', async ({ api, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Pay', exact: true })).toBeDisabled();
   await expect(page.getByText('Needs a connection.')).toBeVisible();
+});
+
+test('a buyer without an address adds one before Pay is offered', async ({ api, openApp }) => {
+  const listing = await createListing(api, await api.createAccount());
+  const params = { listingId: listing.id };
+  const page = await openApp(await api.createAccount(), { screen: 'Checkout', params });
+
+  await page.getByRole('button', { name: 'Add an address' }).click();
+  await page.getByLabel('Street address').fill('18 Alder Street');
+  await page.getByLabel('City').fill('Portland');
+  await page.getByLabel('Postcode').fill('97205');
+  await pressSheetButton(page, 'Save address');
+
+  await expect(page.getByRole('button', { name: 'Pay', exact: true })).toBeEnabled();
 });

@@ -77,6 +77,15 @@ test('Clear filters keeps her words after nothing is found', async ({ api, openA
   await expect(getCard(page, "Levi's 501")).toBeHidden();
 });
 
+test('a search without results or filters offers a new search', async ({ api, openApp }) => {
+  const page = await openApp(await createCatalogue(api), { screen: 'Search' });
+  await submitSearch(page, 'snowboard');
+
+  await page.getByRole('button', { name: 'Start a new search' }).click();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+});
+
 test('scrolling loads the results beyond the first page', async ({ api, openApp }) => {
   const seller = await api.createAccount();
   for (let index = 0; index < 25; index += 1) {

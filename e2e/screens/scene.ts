@@ -21,6 +21,8 @@ export interface Scene {
   expectedText?: string | RegExp;
   /** Text of another state, which the scene must not show. */
   absentText?: string;
+  /** The console error that the scene provokes. */
+  expectedError?: RegExp;
   /** Adds captures at other widths, with the longest title and the highest price. */
   isMain?: boolean;
 }

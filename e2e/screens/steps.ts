@@ -1,5 +1,7 @@
 /** Each step returns a function that acts on a scene's page. */
 
+import { expect } from '@playwright/test';
+
 /** Presses a control, in the open sheet if there is one. */
 export const pressControl =
   (role, name) =>
@@ -10,6 +12,11 @@ export const pressControl =
   };
 
 export const pressButton = name => pressControl('button', name);
+
+export const waitUntilEnabled =
+  name =>
+  ({ page }) =>
+    expect(page.getByRole('button', { name })).toBeEnabled();
 
 export const fillField =
   (label, text) =>

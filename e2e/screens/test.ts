@@ -102,6 +102,7 @@ export const test = base.extend({
           : { screen, params }),
         ...contextOptions,
         device: scene.device,
+        expectedError: scene.expectedError,
         async beforeLoad(newPage) {
           waitUntilSettled = await interceptRequests(newPage, scene, api.apiUrl);
         },

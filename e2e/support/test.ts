@@ -26,7 +26,7 @@ export const test = base.extend({
   /**
    * Opens the app on a new phone, signed in as `account` (null for signed out), and returns its
    * page. `beforeLoad` receives the page before the app loads. A console error on any phone
-   * fails the test.
+   * fails the test, unless it matches `expectedError`.
    */
   openApp: async ({ browser, server, baseURL }, provide) => {
     const contexts = [];
@@ -34,7 +34,15 @@ export const test = base.extend({
     await provide(
       async (
         account,
-        { screen, params, device = {}, fontScale = 1, beforeLoad, ...contextOptions } = {},
+        {
+          screen,
+          params,
+          device = {},
+          fontScale = 1,
+          beforeLoad,
+          expectedError,
+          ...contextOptions
+        } = {},
       ) => {
         const storedValues = {
           'preview:device': JSON.stringify({ state: device, version: 0 }),
@@ -49,8 +57,9 @@ export const test = base.extend({
         const page = await context.newPage();
         page.on('pageerror', error => errors.push(error.stack));
         page.on('console', message => {
-          if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
-            errors.push(message.text());
+          const text = message.text();
+          if (message.type() === 'error' && !NETWORK_LOG.test(text) && !expectedError?.test(text)) {
+            errors.push(text);
           }
         });
         const query = new URLSearchParams({

@@ -36,6 +36,11 @@ export const BROWSING_SCENES: Scenes = {
   'listing-not-found': { ...listing, params: { listingId: '0'.repeat(26) } },
   'listing-menu-sheet': listingMenu,
   'listing-report-sheet': addSteps(listingMenu, pressButton('Report listing')),
+  'listing-report-errors': addSteps(
+    listingMenu,
+    pressButton('Report listing'),
+    pressButton('Send report'),
+  ),
   'listing-block-sheet': addSteps(listingMenu, pressButton('Block')),
   'photo-viewer': { member: 'Amira', screen: 'PhotoViewer', params: findPhotos(SUNDRESS) },
   shop: { member: 'Amira', screen: 'Shop', params: findShop(SUNDRESS) },

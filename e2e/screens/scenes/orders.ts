@@ -7,7 +7,7 @@ import {
   findOrder,
   findOrderedListing,
 } from '../lookups';
-import { transformResponse } from '../responses';
+import { overrideFields, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
 import {
   choosePhotos,
@@ -70,6 +70,7 @@ const checkout: Scene = {
   screen: 'Checkout',
   params: findListing('Navy floral sundress'),
 };
+const noAddressCheckout: Scene = { ...checkout, member: 'newcomer' };
 const buying: Scene = { member: 'Amira', screen: 'Orders', params: { side: 'buying' } };
 const selling: Scene = { member: 'Noor', screen: 'Orders', params: { side: 'selling' } };
 const unpaidOrder = createUnpaidOrderScene();
@@ -83,7 +84,13 @@ const claim: Scene = {
 
 export const ORDER_SCENES: Scenes = {
   checkout: { ...checkout, isMain: true },
-  'checkout-no-address': { ...checkout, member: 'newcomer' },
+  'checkout-no-address': noAddressCheckout,
+  'checkout-new-address-sheet': addSteps(noAddressCheckout, pressButton('Add an address')),
+  'checkout-new-address-errors': addSteps(
+    noAddressCheckout,
+    pressButton('Add an address'),
+    pressButton('Save address'),
+  ),
   'checkout-address-sheet': addSteps(checkout, pressButton('Linden Court')),
   'checkout-payment-sheet': addSteps(checkout, pressButton(/^Pay$/)),
   'orders-buying': buying,
@@ -108,6 +115,14 @@ export const ORDER_SCENES: Scenes = {
     screen: 'OrderDetail',
     params: findFailedPayout,
     expectedText: 'Payout failed',
+  },
+  crash: {
+    ...addResponses(
+      deliveredOrder,
+      { '/orders/:id': overrideFields({ allowedActions: null }) },
+      'Your drafts and orders are safe.',
+    ),
+    expectedError: /Cannot read properties of null/,
   },
   'buyer-protection': { member: 'Amira', screen: 'BuyerProtection' },
   'claim-form': { ...claimForm, isMain: true },

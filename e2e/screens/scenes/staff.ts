@@ -4,7 +4,7 @@ import { toCalendarDate } from '../../../src/domain/dates';
 import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
 import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { pressButton, pressControl, scrollToEnd } from '../steps';
+import { pressButton, pressControl, scrollToEnd, waitUntilEnabled } from '../steps';
 
 function createStaffScene(screen: Scene['screen'], params?): Scene {
   return { member: 'Maya', screen, params };
@@ -71,7 +71,7 @@ export const STAFF_SCENES: Scenes = {
     }),
   }),
   'staff-verifications': applicants,
-  'staff-verification': applicant,
+  'staff-verification': addSteps(applicant, waitUntilEnabled('Approve')),
   'staff-verification-reject-sheet': addSteps(applicant, pressButton('Reject')),
   alerts,
   'alerts-end': addSteps(alerts, scrollToEnd),

@@ -108,6 +108,21 @@ export function CardPlaceholder() {
   );
 }
 
+/** The shape of a `Notice`. */
+export function NoticePlaceholder() {
+  return <SkeletonBlock height={88} radius={radii.photo} />;
+}
+
+/** The shape of two photos side by side. */
+export function PhotoPairPlaceholder() {
+  return (
+    <Row gap="md">
+      <SkeletonBlock radius={radii.thumbnail} style={styles.photo} />
+      <SkeletonBlock radius={radii.thumbnail} style={styles.photo} />
+    </Row>
+  );
+}
+
 /** The shape of a screen with one `ItemRow` above cards of text. */
 export function DetailSkeleton() {
   return (
@@ -125,10 +140,7 @@ export function DetailSkeleton() {
 export function ComparisonSkeleton() {
   return (
     <Skeleton>
-      <Row gap="md">
-        <SkeletonBlock radius={radii.photo} style={styles.photo} />
-        <SkeletonBlock radius={radii.photo} style={styles.photo} />
-      </Row>
+      <PhotoPairPlaceholder />
       <CardPlaceholder />
       <CardPlaceholder />
     </Skeleton>

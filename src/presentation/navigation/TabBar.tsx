@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStylesHook, radii, shadows, sizes, spacing } from '../theme';
 
 const TAB_ICONS: Record<string, IconName> = {
@@ -18,8 +19,12 @@ const TAB_ICONS: Record<string, IconName> = {
 /** The floating capsule. A tab's `tabBarBadge` option is its count. */
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: useTabBarOffset() }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, isNarrowScreen && styles.narrowBar, { bottom: useTabBarOffset() }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
@@ -57,7 +62,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
                 </View>
               )}
             </View>
-            <Text variant="tabLabel" color={color} numberOfLines={1}>
+            <Text
+              variant={isNarrowScreen ? 'narrowTabLabel' : 'tabLabel'}
+              color={color}
+              numberOfLines={1}
+            >
               {name}
             </Text>
           </Touchable>
@@ -81,6 +90,7 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  narrowBar: { left: spacing.xs, right: spacing.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   selectedTab: { backgroundColor: colors.primarySoft },
   icon: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center' },

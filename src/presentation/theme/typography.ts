@@ -24,6 +24,7 @@ const TEXT_VARIANTS = {
   photoLabel: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16, maxScale: 1.4 },
   caption: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16, maxScale: 2 },
   tabLabel: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 15, maxScale: 1 },
+  narrowTabLabel: { fontFamily: SEMIBOLD, fontSize: 10, lineHeight: 15, maxScale: 1 },
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

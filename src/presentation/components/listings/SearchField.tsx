@@ -18,11 +18,15 @@ interface Props
   onChangeText(text: string): void;
 }
 
-export function SearchField({ placeholder, isOnGroupedBackground, ...props }: Props) {
-  const { colors } = useTheme();
+export function SearchField({
+  placeholder = 'Search Sorella',
+  isOnGroupedBackground,
+  ...props
+}: Props) {
+  const { colors, isLargeText } = useTheme();
   return (
     <SearchPill isOnGroupedBackground={isOnGroupedBackground}>
-      <Icon name="search" size={20} color="textMuted" />
+      {!isLargeText && <Icon name="search" size={20} color="textMuted" />}
       <TextInput
         role="searchbox"
         aria-label="Search listings"

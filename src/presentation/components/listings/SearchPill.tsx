@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 import { Row } from '../Stack';
 
-/** Returns `placeholder`, or a single word at a text size where it would not fit. */
-export function useSearchPlaceholder(placeholder = 'Search dresses, cakes, books'): string {
-  return useTheme().isLargeText ? 'Search' : placeholder;
+/** Returns `placeholder`, or a single word at a width or text size where it would not fit. */
+export function useSearchPlaceholder(placeholder: string): string {
+  const isNarrowScreen = useIsNarrowScreen();
+  return useTheme().isLargeText || isNarrowScreen ? 'Search' : placeholder;
 }
 
 export interface SearchPillProps {

@@ -10,7 +10,6 @@ import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { StatusHero } from '../../components/StatusHero';
-import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
@@ -49,8 +48,8 @@ function RegionRows({ region, onChange, searchText }: Props & { searchText: stri
     <ListRow
       key={match.region}
       label={match.name}
+      description={match.region === region ? 'Selected' : undefined}
       value={`+${match.callingCode}`}
-      trailing={match.region === region && <StatusPill tone="primary" label="Selected" />}
       hasChevron={false}
       onPress={() => onChange(match.region)}
     />

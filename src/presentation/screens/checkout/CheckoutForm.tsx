@@ -82,7 +82,7 @@ export function CheckoutForm({ listing, navigation }: Props) {
         <>
           <OfflineHint />
           <Button
-            label="Pay"
+            label={addressesQuery.data?.length === 0 ? 'Add an address' : 'Pay'}
             isBusy={addressesQuery.isLoading}
             isDisabled={!isOnline}
             onPress={openPaymentSheet}

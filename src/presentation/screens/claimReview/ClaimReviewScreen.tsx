@@ -15,11 +15,11 @@ import { ClaimTranscript } from '../../components/messages/ClaimTranscript';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme';
+import { ClaimReviewSkeleton } from './ClaimReviewSkeleton';
 import { BlockerHint, DecisionFooter } from './DecisionFooter';
 import { DeliveryNotice } from './DeliveryNotice';
 import { EvidenceComparison } from './EvidenceComparison';
@@ -114,7 +114,7 @@ function LoadedReview({
 export function ClaimReviewScreen({ route }: ScreenProps<'ClaimReview'>) {
   const query = useClaimReviewQuery(route.params.claimId, { isPolling: useIsFocused() });
   return (
-    <QueryScreen query={query} title="Claim" skeleton={<ComparisonSkeleton />}>
+    <QueryScreen query={query} title="Claim" skeleton={<ClaimReviewSkeleton />}>
       {review => <LoadedReview key={review.id} review={review} onRefresh={query.refetch} />}
     </QueryScreen>
   );

@@ -11,6 +11,7 @@ import type { Order } from '../../../domain/orders';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { DetailRow } from '../../components/DetailRow';
 import { Field } from '../../components/Field';
+import { ItemRow } from '../../components/ItemRow';
 import { OptionCard } from '../../components/OptionCard';
 import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { Screen } from '../../components/Screen';
@@ -27,7 +28,7 @@ const EMPTY_CLAIM: ClaimFormValues = { reason: null, text: '', photos: [] };
 interface Props {
   title: string;
   draftKey: string;
-  order: Pick<Order, 'id' | 'referenceCode' | 'title' | 'totalMinor'>;
+  order: Pick<Order, 'id' | 'referenceCode' | 'title' | 'thumbnailUrl' | 'totalMinor'>;
   onSent(claim: Claim): void;
 }
 
@@ -61,14 +62,11 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         </SubmitFooter>
       }
     >
-      <Column>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {order.title}
-        </Text>
-        <Text variant="small" color="textMuted">
-          Order {order.referenceCode}
-        </Text>
-      </Column>
+      <ItemRow
+        photoUrl={order.thumbnailUrl}
+        title={order.title}
+        subtitle={`Order ${order.referenceCode}`}
+      />
       <Field error={reason.fieldState.error?.message}>
         <Text variant="heading" role="heading">
           What’s wrong?

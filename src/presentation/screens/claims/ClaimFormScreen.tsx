@@ -22,7 +22,7 @@ export function ClaimFormScreen({ navigation, route }: ScreenProps<'ClaimForm'>)
       title={TITLE}
       leading="close"
       background="plain"
-      skeleton={<ClaimFormSkeleton rowCount={3} />}
+      skeleton={<ClaimFormSkeleton />}
     >
       {order => {
         const { claimId } = order;

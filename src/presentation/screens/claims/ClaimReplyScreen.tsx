@@ -16,7 +16,7 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
-import { ClaimFormSkeleton } from './ClaimFormSkeleton';
+import { ReplyFormSkeleton } from './ClaimFormSkeleton';
 import { ClosedForm } from './ClosedForm';
 import { DraftHeader } from './DraftHeader';
 import { SubmitFooter } from './SubmitFooter';
@@ -92,7 +92,7 @@ export function ClaimReplyScreen({ navigation, route }: ScreenProps<'ClaimReply'
       title={TITLE}
       leading="close"
       background="plain"
-      skeleton={<ClaimFormSkeleton rowCount={1} />}
+      skeleton={<ReplyFormSkeleton />}
     >
       {claim =>
         claim.allowedActions.includes('reply') ? (

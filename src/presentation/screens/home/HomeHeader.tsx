@@ -34,7 +34,7 @@ export function HomeHeader() {
         >
           <Icon name="search" size={20} color="textMuted" />
           <Text color="textMuted" numberOfLines={1} style={styles.fill}>
-            {useSearchPlaceholder()}
+            {useSearchPlaceholder('Search dresses, cakes, books')}
           </Text>
         </Touchable>
         <IconButton

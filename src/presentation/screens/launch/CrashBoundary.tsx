@@ -7,6 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useSession } from '../../../store/session';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/Screen';
+import { Column } from '../../components/Stack';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { hideSplash } = useServices();
@@ -15,12 +16,14 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   }, [hideSplash]);
   return (
     <ScreenFrame>
-      <EmptyState
-        icon="life-buoy"
-        title="Something went wrong"
-        message="Your drafts and orders are safe."
-        action={{ label: 'Back to Home', onPress: resetErrorBoundary }}
-      />
+      <Column flex={1} justify="center">
+        <EmptyState
+          icon="life-buoy"
+          title="Something went wrong"
+          message="Your drafts and orders are safe."
+          action={{ label: 'Back to Home', onPress: resetErrorBoundary }}
+        />
+      </Column>
     </ScreenFrame>
   );
 }

@@ -86,7 +86,7 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
         <Figure
           label="Pending"
           value={formatMoney(earnings.pendingMinor)}
-          caption="With open orders"
+          caption={earnings.pendingMinor > 0 ? 'With open orders' : undefined}
           variant="heading"
         />
         <Figure

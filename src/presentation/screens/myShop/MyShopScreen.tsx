@@ -6,28 +6,21 @@ import { ListRow } from '../../components/ListRow';
 import { ManagingBar } from '../../components/ManagingBar';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
-import { RowGroupSkeleton } from '../../components/Skeleton';
 import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
 import type { ScreenProps } from '../../navigation/routes';
-import { EarningsCard, EarningsSkeleton } from './EarningsCard';
+import { EarningsCard } from './EarningsCard';
 import { InventoryList } from './InventoryList';
 import { ManagementRow } from './ManagementRow';
 import { PayoutPrompt } from './PayoutPrompt';
 import { PriceProposals } from './PriceProposals';
 import { RenameShopButton } from './RenameShopButton';
+import { ManagedShopSkeleton, OwnShopSkeleton } from './ShopSkeletons';
 
 type Props = Pick<ScreenProps<'MyShop'>, 'navigation'>;
 
 function OwnShop({ navigation }: Props) {
-  const skeleton = (
-    <>
-      <EarningsSkeleton />
-      <RowGroupSkeleton rowCount={2} leading="icon" />
-      <RowGroupSkeleton rowCount={3} />
-    </>
-  );
   return (
-    <QueryScreen query={useMyShopQuery()} title="My shop" skeleton={skeleton}>
+    <QueryScreen query={useMyShopQuery()} title="My shop" skeleton={<OwnShopSkeleton />}>
       {shop => (
         <ScreenFrame
           background="grouped"
@@ -60,7 +53,7 @@ function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
     <QueryScreen
       query={useManagedShopQuery(shopId)}
       title="Managed shop"
-      skeleton={<RowGroupSkeleton rowCount={5} />}
+      skeleton={<ManagedShopSkeleton />}
     >
       {shop => (
         <ScreenFrame background="grouped" header={<Header title="Managed shop" />}>

@@ -18,6 +18,7 @@ import {
   StatusSection,
   TrackingSection,
 } from './OrderSections';
+import { OrderSkeleton } from './OrderSkeleton';
 import { PayoutAccountPrompt } from './PayoutAccountPrompt';
 import { listTimelineSteps } from './timelineSteps';
 import { useCommandSheet } from './useCommandSheet';
@@ -49,7 +50,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
   }
 
   return (
-    <QueryScreen query={query} title="Order">
+    <QueryScreen query={query} title="Order" skeleton={<OrderSkeleton />}>
       {order => (
         <Screen
           header={renderHeader(order)}

@@ -199,7 +199,7 @@ function getSellerNotice(order: Order, now: Date): NoticeProps {
         'neutral',
         'circle-x',
         getCancellationCause(order),
-        `${buyerName} gets a full refund, and there is no fee.`,
+        `${buyerName} is refunded in full, and there is no fee.`,
       );
   }
 }

@@ -28,7 +28,7 @@ function NothingFound({ hasFilters, onClear }: { hasFilters: boolean; onClear():
       icon="search-x"
       title="Nothing found"
       message={hasFilters ? 'Try fewer filters or other words.' : 'Try fewer or other words.'}
-      action={{ label: 'Clear filters', onPress: onClear }}
+      action={{ label: hasFilters ? 'Clear filters' : 'Start a new search', onPress: onClear }}
     />
   );
 }

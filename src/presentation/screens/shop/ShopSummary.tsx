@@ -43,7 +43,10 @@ export function ShopSummary({ shop }: { shop: Schemas['PublicShopResponse'] }) {
       </Row>
       <Row isWrapping style={styles.statistics}>
         <Statistic value={shop.listingCount.toLocaleString()} label="For sale" />
-        <Statistic value={shop.saleCount.toLocaleString()} label="Sold" />
+        <Statistic
+          value={shop.saleCount.toLocaleString()}
+          label={shop.saleCount === 1 ? 'Sale' : 'Sales'}
+        />
         <Statistic value={formatMonth(shop.createdAt)} label="Opened" />
       </Row>
       {shop.isOwner && (

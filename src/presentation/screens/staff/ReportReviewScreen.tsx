@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { CardPlaceholder, RowPlaceholder, Skeleton } from '../../components/Skeleton';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -70,6 +71,19 @@ function MemberCard({ report }: { report: Report }) {
   );
 }
 
+function ReportSkeleton() {
+  return (
+    <Skeleton>
+      <CardPlaceholder />
+      <RowGroup>
+        <RowPlaceholder />
+      </RowGroup>
+      <CardPlaceholder />
+      <CardPlaceholder />
+    </Skeleton>
+  );
+}
+
 export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportReview'>) {
   const query = useReportQuery(route.params.reportId);
   const formatMoney = useFormatMoney();
@@ -115,7 +129,7 @@ export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportRev
   }
 
   return (
-    <QueryScreen query={query} title="Report">
+    <QueryScreen query={query} title="Report" skeleton={<ReportSkeleton />}>
       {renderReport}
     </QueryScreen>
   );

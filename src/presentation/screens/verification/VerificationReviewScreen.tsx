@@ -11,7 +11,6 @@ import type { Schemas } from '../../../types/api';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { Notice, type NoticeProps } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -21,6 +20,7 @@ import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { useShowToast } from '../../components/Toast';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { ApplicantDetails } from './ApplicantDetails';
 
 const TITLE = 'Review member';
@@ -115,7 +115,14 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
     </>
   );
   const skipButton = request.nextRequestId && (
-    <IconButton icon="skip-forward" label="Skip to the next request" onPress={openNextRequest} />
+    <Button
+      label="Skip"
+      accessibilityLabel="Skip to the next request"
+      variant="text"
+      size="compact"
+      style={styles.skipButton}
+      onPress={openNextRequest}
+    />
   );
 
   return (
@@ -173,4 +180,7 @@ export function VerificationReviewScreen({ navigation, route }: ScreenProps<'Ver
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  skipButton: { paddingHorizontal: spacing.sm },
+});
