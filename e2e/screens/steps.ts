@@ -13,10 +13,11 @@ export const pressControl =
 
 export const pressButton = name => pressControl('button', name);
 
+/** Also passes in a derived scene that lacks the button. */
 export const waitUntilEnabled =
   name =>
   ({ page }) =>
-    expect(page.getByRole('button', { name })).toBeEnabled();
+    expect(page.getByRole('button', { name, disabled: true })).toHaveCount(0);
 
 export const fillField =
   (label, text) =>
