@@ -76,7 +76,7 @@ class DemoListing(Entry):
     size: str | None = None
     description: str
     picture: str
-    recolor: dict[str, str] = {}
+    low_resolution: bool = False
     prep_in_days: int | None = None
     proposed_price_minor: int | None = None
     state: Literal["active", "paused", "draft", "removed"] = "active"

@@ -46,13 +46,13 @@ def list_pictures(content: DemoContent) -> dict[PhotoKey, Picture]:
     pictures = {}
     for key, listing in content.listings.items():
         crops = [FULL_FRAME, *content.crops[listing.picture]]
-        scale = SECONDARY_SCALE if listing.recolor else 1
-        pictures["listing", key] = Picture([listing.picture], listing.recolor, crops, scale)
+        scale = SECONDARY_SCALE if listing.low_resolution else 1
+        pictures["listing", key] = Picture([listing.picture], {}, crops, scale)
     for key, order in content.orders.items():
         if order.claim and (damage := order.claim.damage):
             listing = content.listings[order.listing]
             layers = [listing.picture, damage]
-            pictures["damage", key] = Picture(layers, listing.recolor, content.crops[damage])
+            pictures["damage", key] = Picture(layers, {}, content.crops[damage])
     for key, member in content.members.items():
         if member.application:
             replacements = {
