@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '../../types/api';
 import { useApi } from '../api/ApiContext';
@@ -21,9 +21,14 @@ export function useBadgesQuery({ isPolling }: { isPolling: boolean }) {
 /** Records that the member opened a tab, which clears the changes counted on it. */
 export function useTabVisitMutation() {
   const api = useApi();
+  const queryClient = useQueryClient();
   const invalidateResources = useInvalidateResources();
   return useMutation({
     mutationFn: (tab: Schemas['BadgeTab']) => api.POST('/badges/visits', { body: { tab } }),
-    onSuccess: () => invalidateResources('badges'),
+    async onSuccess() {
+      // Invalidation alone would reuse a first fetch that began before the visit.
+      await queryClient.cancelQueries({ queryKey: ['badges'] });
+      invalidateResources('badges');
+    },
   });
 }
