@@ -8,7 +8,7 @@ from sorella.accounts.models import VerificationStatus
 from sorella.core import limits
 from sorella.core.pagination import Page
 from sorella.core.schemas import ApiModel, MultiLine, ReasonText, ResourceId
-from sorella.listings.models import ListingState
+from sorella.listings.models import Condition, ListingState
 from sorella.moderation.models import ReportReason, ReportStatus
 
 
@@ -64,6 +64,8 @@ class StaffListing(ApiModel):
     id: str
     title: str
     description: str
+    condition: Condition
+    size: str | None
     price_minor: int
     photo_urls: list[str]
     thumbnail_url: str | None

@@ -25,6 +25,8 @@ def serialize_staff_listing(context: Context, listing: Listing) -> StaffListing:
         id=listing.id,
         title=listing.title,
         description=listing.description,
+        condition=listing.condition,
+        size=listing.size,
         price_minor=listing.price_minor,
         photo_urls=[build_photo_url(context.settings, photo_id) for photo_id in photo_ids],
         thumbnail_url=build_cover_url(context.settings, photo_ids),

@@ -250,3 +250,13 @@ def test_erasure_removes_the_text_of_a_report(context, report, member):
     context.session.refresh(report)
 
     assert report.details == ""
+
+
+def test_a_report_shows_the_condition_and_size_of_its_listing(
+    context, connect, staff, buyer, listing
+):
+    report = create_report(context, buyer, listing_id=listing.id)
+
+    body = connect(staff).get(f"/staff/reports/{report.id}").json["listing"]
+
+    assert (body["condition"], body["size"]) == (listing.condition, listing.size)
