@@ -109,7 +109,7 @@ test('evidence opens full screen, where it swipes and zooms', async ({ api, open
   await expect(firstPhoto.locator('img')).toHaveCount(1);
 
   await swipeLeft(firstPhoto);
-  await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
+  await expect(page.getByText('2 / 2', { exact: true })).toBeVisible();
   await page.mouse.dblclick(195, 400, { delay: 30 });
 
   const photo = page.getByRole('img', { name: 'Photo 2 of 2', exact: true });

@@ -77,11 +77,11 @@ test('Clear filters keeps her words after nothing is found', async ({ api, openA
   await expect(getCard(page, "Levi's 501")).toBeHidden();
 });
 
-test('a search without results or filters offers a new search', async ({ api, openApp }) => {
+test('Clear filters clears her words when no filter is set', async ({ api, openApp }) => {
   const page = await openApp(await createCatalogue(api), { screen: 'Search' });
   await submitSearch(page, 'snowboard');
 
-  await page.getByRole('button', { name: 'Start a new search' }).click();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
 
   await expect(page.getByRole('searchbox')).toHaveValue('');
 });

@@ -135,3 +135,12 @@ test('a sale during an edit shows the new stock and keeps her other changes', as
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('2');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Navy sundress');
 });
+
+test('food cannot be marked pre-loved', async ({ api, openApp }) => {
+  const page = await openApp(await createSeller(api), { screen: 'ListingForm' });
+  await page.getByRole('radio', { name: 'Pre-loved' }).click();
+
+  await page.getByRole('radio', { name: 'Food & desserts' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Pre-loved' })).toBeHidden();
+});

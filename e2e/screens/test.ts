@@ -58,10 +58,19 @@ function findText(page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-/** Brings the text that proves the scene's state into view, if large text has pushed it out. */
-export async function scrollToState(page, { expectedText }: Scene) {
-  if (expectedText) {
-    await findText(page, expectedText).last().scrollIntoViewIfNeeded();
+/** Brings what proves the scene's state into view, if large text has pushed it out. */
+export async function scrollToState(page, scene: Scene) {
+  if (scene.expectedText) {
+    await findText(page, scene.expectedText).last().scrollIntoViewIfNeeded();
+  } else if (isLoadingScene(scene)) {
+    await page
+      .getByRole('progressbar')
+      .first()
+      .evaluate(element => {
+        if (element.getBoundingClientRect().top > innerHeight * 0.75) {
+          element.scrollIntoView({ block: 'center' });
+        }
+      });
   }
 }
 

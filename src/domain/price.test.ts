@@ -1,4 +1,4 @@
-import { parsePriceMinor } from './price';
+import { groupPriceDigits, parsePriceMinor } from './price';
 
 it.each([
   ['50', 5000],
@@ -27,4 +27,15 @@ it.each([
   ['1.2.3', /in numbers/],
 ])('refuses "%s" and names the cause', (input, expectedMessage) => {
   expect(parsePriceMinor(input).error).toMatch(expectedMessage);
+});
+
+it('groups the digits of a large price without changing its value', () => {
+  const groupedPrice = groupPriceDigits('100000');
+
+  expect(groupedPrice).toMatch(/^1\D?00\D000\D00$/);
+  expect(parsePriceMinor(groupedPrice)).toEqual({ priceMinor: 10_000_000 });
+});
+
+it.each(['12,5', '1.234', 'abc', ''])('leaves the small or invalid price %j ungrouped', input => {
+  expect(groupPriceDigits(input)).toBe(input);
 });

@@ -28,6 +28,14 @@ export function parsePriceMinor(input: string): PriceResult {
   return { priceMinor: Number(integerPart.replace(/[.,]/g, '') + fractionPart.padEnd(2, '0')) };
 }
 
+const groupedFormat = new Intl.NumberFormat(undefined, { minimumFractionDigits: 2 });
+
+/** Groups the digits of a valid price of 1,000 or more, and returns any other `input` unchanged. */
+export function groupPriceDigits(input: string): string {
+  const { priceMinor = 0 } = parsePriceMinor(input);
+  return priceMinor >= 100_000 ? groupedFormat.format(priceMinor / 100) : input;
+}
+
 /** Returns the text that a price field starts with. */
 export function formatPriceInput(priceMinor: number): string {
   return (priceMinor / 100).toFixed(2);

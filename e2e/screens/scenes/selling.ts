@@ -28,6 +28,7 @@ const newPayoutAccount: Scene = { member: 'Grace', screen: 'PayoutAccount' };
 export const SELLING_SCENES: Scenes = {
   'sell-blank': emptyForm,
   sell: filledForm,
+  'sell-end': addSteps(filledForm, scrollToEnd),
   'sell-errors': addSteps(emptyForm, pressButton('Publish')),
   'sell-food': addSteps(emptyForm, pressControl('radio', 'Food'), scrollToEnd),
   'sell-photo-sheet': addSteps(emptyForm, pressButton('Add photos')),
@@ -42,6 +43,7 @@ export const SELLING_SCENES: Scenes = {
     '/listings/:id': discardWrite,
   }),
   'my-shop': { ...myShop, isMain: true },
+  'my-shop-end': addSteps(myShop, scrollToEnd),
   'my-shop-empty': { ...myShop, member: 'newcomer', expectedText: 'Nothing on sale yet' },
   'my-shop-managed': { ...myShop, member: 'Elena' },
   'my-shop-management-requested': { ...myShop, member: 'Grace' },

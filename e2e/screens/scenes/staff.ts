@@ -4,7 +4,7 @@ import { toCalendarDate } from '../../../src/domain/dates';
 import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
 import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { pressButton, pressControl, scrollToEnd, waitUntilEnabled } from '../steps';
+import { fillField, pressButton, pressControl, scrollToEnd, waitUntilEnabled } from '../steps';
 
 function createStaffScene(screen: Scene['screen'], params?): Scene {
   return { member: 'Maya', screen, params };
@@ -21,6 +21,15 @@ const applicant = createStaffScene('VerificationReview', findApplicant('Leila Fa
 const alerts = createStaffScene('OrderAlerts');
 const shops = createStaffScene('ManagedShops');
 const reports = createStaffScene('ReportQueue');
+const listingReport = createStaffScene('ReportReview', findReport('other'));
+const sanctionMenu = addSteps(listingReport, pressButton('Take action'));
+const rejectSheet = addSteps(review, pressButton(/^Reject$/));
+const undeliveredReview = addResponses(review, {
+  '/staff/claims/:id': overrideFields({
+    allowedActions: ['refund', 'mark_delivered'],
+    rejectBlocker: 'delivery_not_recorded',
+  }),
+});
 const listingSearch = createStaffScene('StaffListingSearch');
 
 function createRefundScene(refundStatus, expectedText, staffOptions = {}): Scene {
@@ -44,12 +53,19 @@ export const STAFF_SCENES: Scenes = {
   staff: { ...createStaffScene('StaffHome'), isMain: true },
   'staff-claims': claimQueue,
   'staff-claims-decided': addSteps(claimQueue, pressControl('tab', 'Decided')),
+  'staff-claims-nothing-found': {
+    ...addSteps(claimQueue, fillField('Order reference', 'ZZZZ-22')),
+    expectedText: 'Nothing found',
+  },
   'review-replied': { ...review, isMain: true },
   'review-end': addSteps(unconfirmedReview, scrollToEnd),
   'review-no-reply': unansweredReview,
   'review-messages-sheet': addSteps(unansweredReview, pressButton('Their messages')),
   'review-refund-sheet': addSteps(review, pressButton(/^Refund ·/)),
-  'review-reject-sheet': addSteps(review, pressButton(/^Reject$/)),
+  'review-reject-sheet': rejectSheet,
+  'review-reject-errors': addSteps(rejectSheet, pressButton('Reject claim')),
+  'review-not-delivered': undeliveredReview,
+  'review-mark-delivered-sheet': addSteps(undeliveredReview, pressButton('Mark delivered')),
   'review-refund-in-progress': createRefundScene('in_progress', 'Refund in progress', {
     allowedActions: [],
     refundBlocker: 'refund_in_progress',
@@ -75,6 +91,8 @@ export const STAFF_SCENES: Scenes = {
   'staff-verification-reject-sheet': addSteps(applicant, pressButton('Reject')),
   alerts,
   'alerts-end': addSteps(alerts, scrollToEnd),
+  'alerts-retry-sheet': addSteps(alerts, pressButton('Retry payout')),
+  'alerts-mark-delivered-sheet': addSteps(alerts, pressButton('Mark delivered')),
   'alerts-cancel-sheet': addSteps(alerts, pressButton('Cancel and refund')),
   'alert-not-delivered': createAlertScene(
     'not_delivered',
@@ -107,6 +125,7 @@ export const STAFF_SCENES: Scenes = {
     'Payout not confirmed',
   ),
   'staff-shop-requests': shops,
+  'staff-shop-decline-sheet': addSteps(shops, pressButton(/^Decline /)),
   'staff-shops': addSteps(shops, pressControl('tab', 'Managed')),
   'staff-shops-empty': addResponses(
     addSteps(shops, pressControl('tab', 'Managed')),
@@ -117,7 +136,24 @@ export const STAFF_SCENES: Scenes = {
   'staff-shop-orders': createStaffScene('ManagedOrders', findManagedShop('Casa Elena')),
   'staff-reports': reports,
   'staff-report-conversation': createStaffScene('ReportReview', findReport('scam')),
-  'staff-report-listing': createStaffScene('ReportReview', findReport('other')),
+  'staff-report-listing': listingReport,
+  'staff-report-action-sheet': sanctionMenu,
+  'staff-report-revoke-sheet': addSteps(sanctionMenu, pressButton('Revoke her verification')),
+  'staff-report-dismiss-sheet': addSteps(listingReport, pressButton(/^Dismiss$/)),
+  'staff-report-decided': addResponses(
+    listingReport,
+    { '/staff/reports/:id': overrideFields({ status: 'dismissed', allowedActions: [] }) },
+    'This report was dismissed',
+  ),
+  'staff-report-conflict-of-interest': addResponses(
+    listingReport,
+    { '/staff/reports/:id': overrideFields({ hasConflictOfInterest: true, allowedActions: [] }) },
+    'A colleague has to decide this',
+  ),
   'staff-listing-search': listingSearch,
+  'staff-listing-nothing-found': {
+    ...addSteps(listingSearch, fillField('Search listings', 'snowboard')),
+    expectedText: 'Nothing found',
+  },
   'staff-takedown-sheet': addSteps(listingSearch, pressButton('Take down')),
 };

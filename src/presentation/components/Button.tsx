@@ -86,10 +86,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
-  compact: { minHeight: sizes.touchTarget },
+  compact: { minHeight: sizes.touchTarget, paddingVertical: 6 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStylesHook, radii, spacing } from '../theme';
-import { Text } from './Text';
+import { SeparatedText } from './SeparatedText';
 
 interface Props extends PropsWithChildren {
   title?: string;
@@ -16,9 +16,9 @@ export function Card({ title, isOutlined, style, children }: Props) {
   return (
     <View style={[styles.card, styles.padded, isOutlined && styles.outlined, style]}>
       {title && (
-        <Text variant="label" color="textMuted" role="heading">
+        <SeparatedText variant="label" color="textMuted" role="heading">
           {title}
-        </Text>
+        </SeparatedText>
       )}
       {children}
     </View>

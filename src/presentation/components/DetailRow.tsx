@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
-import { Row } from './Stack';
+import { spacing, useTheme } from '../theme';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface Props {
@@ -12,16 +12,20 @@ interface Props {
 
 /** A label and its value, as in a receipt. */
 export function DetailRow({ label, value, isTotal }: Props) {
+  const Layout = useTheme().isLargeText ? Column : Row;
   return (
-    <Row accessible justify="space-between" isWrapping style={styles.row}>
+    <Layout accessible justify="space-between" style={styles.row}>
       <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
         {label}
       </Text>
       <Text selectable variant={isTotal ? 'heading' : 'bodyStrong'} style={styles.value}>
         {value}
       </Text>
-    </Row>
+    </Layout>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.md }, value: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', columnGap: spacing.md },
+  value: { flexShrink: 1, maxWidth: '100%' },
+});

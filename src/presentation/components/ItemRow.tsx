@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Photo } from './Photo';
+import { SeparatedText } from './SeparatedText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,24 +28,28 @@ export function ItemRow({ photoUrl, title, subtitle, status, action, hasChevron,
   const content = (
     <>
       <Photo uri={photoUrl} style={styles.photo} />
-      <Column style={!isLargeText && styles.text}>
+      <Column gap="xs" flex={isLargeText ? undefined : 1}>
         <Text variant="bodyStrong" numberOfLines={isLargeText ? 3 : 2}>
           {title}
         </Text>
         <Row isWrapping style={styles.details}>
           {subtitle ? (
-            <Text
+            <SeparatedText
               variant="small"
               color="textMuted"
               style={isLargeText ? styles.fullWidthSubtitle : styles.subtitle}
             >
               {subtitle}
-            </Text>
+            </SeparatedText>
           ) : null}
           {status}
         </Row>
       </Column>
-      {hasChevron && !isLargeText && <Icon name="chevron-right" size={18} color="textMuted" />}
+      {hasChevron && (
+        <View style={isLargeText && styles.cornerChevron}>
+          <Icon name="chevron-right" size={18} color="textMuted" />
+        </View>
+      )}
     </>
   );
   return (
@@ -72,8 +77,14 @@ const styles = StyleSheet.create({
   // Large text needs the row's full width, so it moves under the photo.
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
   cornerAction: { position: 'absolute', top: spacing.md, right: 0 },
+  cornerChevron: {
+    position: 'absolute',
+    top: spacing.md,
+    right: 0,
+    height: 60,
+    justifyContent: 'center',
+  },
   photo: { width: 60, height: 60, borderRadius: radii.thumbnail },
-  text: { flex: 1, gap: spacing.xs / 2 },
   details: { columnGap: spacing.sm, rowGap: spacing.xs },
   subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
   fullWidthSubtitle: { width: '100%' },

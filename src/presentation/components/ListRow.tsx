@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { SeparatedText } from './SeparatedText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,13 +47,13 @@ export function ListRow({
     <>
       {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Column style={styles.text}>
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        <SeparatedText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {label}
-        </Text>
+        </SeparatedText>
         {description ? (
-          <Text variant="small" color="textMuted">
+          <SeparatedText variant="small" color="textMuted">
             {description}
-          </Text>
+          </SeparatedText>
         ) : null}
         {isLargeText && valueText}
         {isLargeText && trailing ? <Row>{trailing}</Row> : null}

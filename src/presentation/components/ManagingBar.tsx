@@ -1,5 +1,6 @@
 import { createStylesHook, spacing } from '../theme';
 import { Icon } from './Icon';
+import { SkeletonLine } from './Skeleton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -12,6 +13,14 @@ export function ManagingBar({ shopName }: { shopName: string }) {
       <Text variant="barLabel" color="primary" numberOfLines={2} style={styles.label}>
         Managing {shopName}
       </Text>
+    </Row>
+  );
+}
+
+export function ManagingBarSkeleton() {
+  return (
+    <Row justify="center" style={useStyles().bar}>
+      <SkeletonLine variant="barLabel" width="45%" />
     </Row>
   );
 }

@@ -42,6 +42,6 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 14, borderRadius: radii.photo },
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: 14, borderRadius: radii.card },
   content: { minHeight: 22, gap: spacing.xs / 2 },
 });

@@ -2,7 +2,7 @@ import { useIsOnline } from '../../data/api/connection';
 import { createStylesHook } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export function OfflineBanner() {
   const styles = useStyles();
@@ -17,9 +17,9 @@ export function OfflineBanner() {
 }
 
 /** Says why an action is disabled while offline. */
-export function OfflineHint() {
+export function OfflineHint({ align = 'center' }: Pick<TextProps, 'align'>) {
   return useIsOnline() ? null : (
-    <Text variant="small" color="textMuted" align="center">
+    <Text variant="small" color="textMuted" align={align}>
       Needs a connection.
     </Text>
   );

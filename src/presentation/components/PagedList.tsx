@@ -8,7 +8,7 @@ import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useScrollEdge } from '../hooks/useScrollEdge';
-import { spacing, useTheme } from '../theme';
+import { sizes, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SectionPlaceholder } from './SectionPlaceholder';
@@ -115,6 +115,6 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  rowGap: { height: 10 },
+  rowGap: { height: sizes.listGap },
   footer: { marginVertical: spacing.lg },
 });

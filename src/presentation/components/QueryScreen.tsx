@@ -6,7 +6,6 @@ import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import { Header, type HeaderProps } from './Header';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { type FrameProps, Screen } from './Screen';
-import { DetailSkeleton } from './Skeleton';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -14,7 +13,9 @@ interface Props<Data> {
   title: string;
   leading?: HeaderProps['leading'];
   background?: FrameProps['background'];
-  skeleton?: ReactNode;
+  skeleton: ReactNode;
+  /** Stands for a bar between the loaded screen's header and its content. */
+  barSkeleton?: ReactNode;
   /** Renders the whole loaded screen, normally a `Screen`. */
   children(data: Data): ReactNode;
 }
@@ -25,7 +26,8 @@ export function QueryScreen<Data>({
   title,
   leading,
   background = 'grouped',
-  skeleton = <DetailSkeleton />,
+  skeleton,
+  barSkeleton,
   children,
 }: Props<Data>) {
   useRefetchOnFocus(query);
@@ -33,7 +35,15 @@ export function QueryScreen<Data>({
     return children(query.data);
   }
   return (
-    <Screen header={<Header title={title} leading={leading} />} background={background}>
+    <Screen
+      header={
+        <>
+          <Header title={title} leading={leading} />
+          {query.isLoading && barSkeleton}
+        </>
+      }
+      background={background}
+    >
       <QueryPlaceholder query={query}>{skeleton}</QueryPlaceholder>
     </Screen>
   );

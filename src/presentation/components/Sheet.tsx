@@ -14,6 +14,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorScroll } from '../hooks/useErrorScroll';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { createStylesHook, radii, spacing } from '../theme';
 import { InvalidFieldsContext } from './Field';
 import { SheetContext } from './SheetFooter';
@@ -55,6 +56,7 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
   const isScrollable = topInset + HANDLE_HEIGHT + contentHeight > useSafeAreaFrame().height;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const { invalidFields, scrollToFirstError } = useErrorScroll(scrollRef, contentRef);
+  const { scrollEdge, onScroll } = useScrollEdge();
   useRegisterSheet(isOpen);
   useAnnouncement(isOpen ? title : undefined);
 
@@ -133,7 +135,9 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
         footerComponent={renderFooter}
         onClose={isOpen ? onClose : undefined}
       >
+        <View style={styles.scrollEdge}>{scrollEdge}</View>
         <BottomSheetScrollView
+          onScroll={onScroll}
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           onLayout={revealFocusedField}
@@ -143,7 +147,7 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
             collapsable={false}
             onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
             onFocus={revealFocusedField}
-            style={[styles.content, { paddingBottom: footerHeight + bottomInset }]}
+            style={[styles.content, { paddingBottom: footerHeight + bottomInset + spacing.xs }]}
           >
             {!isTitleHidden && (
               <Text variant="title" role="heading">
@@ -203,6 +207,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   backdrop: { backgroundColor: colors.scrim },
+  // Out of the flow, because the sheet takes its height from the scroll view alone.
+  scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   footerInset: { backgroundColor: colors.card },
   closing: { pointerEvents: 'none' },
   handle: {

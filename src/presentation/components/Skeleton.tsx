@@ -13,12 +13,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, sizes, spacing, useTheme } from '../theme';
-import { Card, RowGroup } from './Card';
+import { radii, sizes, spacing, type TextVariant, useTheme } from '../theme';
+import { RowGroup } from './Card';
 import { Column, Row } from './Stack';
 
 /** Pulses the `SkeletonBlock`s inside it. */
-export function Skeleton({ children }: PropsWithChildren) {
+export function Skeleton({ gap = spacing.md, children }: PropsWithChildren<{ gap?: number }>) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 900 }), -1, true)), [opacity]);
@@ -28,7 +28,7 @@ export function Skeleton({ children }: PropsWithChildren) {
       tabIndex={0}
       role="progressbar"
       aria-label="Loading"
-      style={[styles.skeleton, pulseStyle]}
+      style={[{ gap }, pulseStyle]}
     >
       {children}
     </Animated.View>
@@ -47,142 +47,91 @@ export function SkeletonBlock({ width, height, radius = 6, style }: BlockProps) 
   return <View style={[{ width, height, borderRadius: radius, backgroundColor }, style]} />;
 }
 
+interface LineProps {
+  variant?: TextVariant;
+  width?: DimensionValue;
+}
+
+/** Takes the height of one line of `Text`, so that nothing moves when the text arrives. */
+export function SkeletonLine({ variant = 'body', width = '100%' }: LineProps) {
+  const { fontSize, lineHeight } = useTheme().typography[variant];
+  const height = Math.round(fontSize! * 0.8);
+  const marginVertical = (lineHeight! - height) / 2;
+  return <SkeletonBlock width={width} height={height} style={{ marginVertical }} />;
+}
+
 const LEADING_SHAPES = {
   photo: { width: 60, height: 60, radius: radii.thumbnail },
   avatar: { width: 44, height: 44, radius: radii.pill },
-  icon: { width: 24, height: 24, radius: radii.pill },
+  icon: { width: 22, height: 22, radius: radii.pill },
 };
+const DETAIL_WIDTHS = ['45%', '35%'] as const;
 
 interface RowProps {
+  /** `photo` stands for an `ItemRow`, and `icon` for a `ListRow`. */
   leading?: keyof typeof LEADING_SHAPES;
+  /** The number of small lines under the title. */
+  detailCount?: 0 | 1 | 2;
 }
 
 /** The shape of one row of a `RowGroup`. */
-export function RowPlaceholder({ leading = 'photo' }: RowProps) {
+export function RowPlaceholder({ leading = 'photo', detailCount = 1 }: RowProps) {
+  const { isLargeText } = useTheme();
+  const isStacked = isLargeText && leading === 'photo';
+  const Layout = isStacked ? Column : Row;
   return (
-    <Row gap="md" style={styles.row}>
-      <SkeletonBlock {...LEADING_SHAPES[leading]} />
-      <Column flex={1} gap="sm">
-        <SkeletonBlock width="70%" height={14} />
-        <SkeletonBlock width="40%" height={12} />
+    <Layout
+      gap={isStacked ? 'sm' : 'md'}
+      style={[styles.row, leading === 'avatar' && styles.avatarRow]}
+    >
+      {(isStacked || !isLargeText) && <SkeletonBlock {...LEADING_SHAPES[leading]} />}
+      <Column flex={isStacked ? undefined : 1} style={styles.lines}>
+        <SkeletonLine width="70%" />
+        {DETAIL_WIDTHS.slice(0, detailCount).map(width => (
+          <SkeletonLine key={width} variant="small" width={width} />
+        ))}
       </Column>
-    </Row>
+    </Layout>
+  );
+}
+
+interface RowsProps extends RowProps {
+  rowCount?: number;
+  isOutlined?: boolean;
+}
+
+/** The shape of one `RowGroup`. */
+export function RowGroupPlaceholder({ rowCount = 1, isOutlined, ...rowProps }: RowsProps) {
+  return (
+    <RowGroup isOutlined={isOutlined}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <RowPlaceholder key={index} {...rowProps} />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function RowGroupSkeleton(props: RowsProps) {
+  return (
+    <Skeleton>
+      <RowGroupPlaceholder {...props} />
+    </Skeleton>
   );
 }
 
 /** The shape of a list with one card per row. */
-export function RowsSkeleton({ rowCount = 5, leading }: RowProps & { rowCount?: number }) {
+export function RowsSkeleton({ rowCount = 5, ...rowProps }: RowsProps) {
   return (
-    <Skeleton>
+    <Skeleton gap={sizes.listGap}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <RowGroup key={index}>
-          <RowPlaceholder leading={leading} />
-        </RowGroup>
-      ))}
-    </Skeleton>
-  );
-}
-
-/** The shape of one `RowGroup` of several rows. */
-export function RowGroupSkeleton({ rowCount, leading }: RowProps & { rowCount: number }) {
-  return (
-    <Skeleton>
-      <RowGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <RowPlaceholder key={index} leading={leading} />
-        ))}
-      </RowGroup>
-    </Skeleton>
-  );
-}
-
-/** The shape of a card of text. */
-export function CardPlaceholder() {
-  return (
-    <Card style={styles.lines}>
-      <SkeletonBlock width="45%" height={14} />
-      <SkeletonBlock width="90%" height={12} />
-      <SkeletonBlock width="75%" height={12} />
-      <SkeletonBlock width="82%" height={12} />
-    </Card>
-  );
-}
-
-/** The shape of a `Notice`. */
-export function NoticePlaceholder() {
-  return <SkeletonBlock height={88} radius={radii.photo} />;
-}
-
-/** The shape of two photos side by side. */
-export function PhotoPairPlaceholder() {
-  return (
-    <Row gap="md">
-      <SkeletonBlock radius={radii.thumbnail} style={styles.photo} />
-      <SkeletonBlock radius={radii.thumbnail} style={styles.photo} />
-    </Row>
-  );
-}
-
-/** The shape of a screen with one `ItemRow` above cards of text. */
-export function DetailSkeleton() {
-  return (
-    <Skeleton>
-      <RowGroup>
-        <RowPlaceholder />
-      </RowGroup>
-      <CardPlaceholder />
-      <CardPlaceholder />
-    </Skeleton>
-  );
-}
-
-/** The shape of a screen with two photos side by side above cards of text. */
-export function ComparisonSkeleton() {
-  return (
-    <Skeleton>
-      <PhotoPairPlaceholder />
-      <CardPlaceholder />
-      <CardPlaceholder />
-    </Skeleton>
-  );
-}
-
-/** The shape of a screen with a `StatusHero` above cards. */
-export function StatusSkeleton() {
-  return (
-    <Skeleton>
-      <Column gap="md" align="center" style={styles.hero}>
-        <SkeletonBlock width={88} height={88} radius={radii.pill} />
-        <SkeletonBlock width="55%" height={20} />
-        <SkeletonBlock width="80%" height={12} />
-        <SkeletonBlock width="65%" height={12} />
-      </Column>
-      <CardPlaceholder />
-      <CardPlaceholder />
-    </Skeleton>
-  );
-}
-
-/** The shape of a form: `children`, then labelled fields. */
-export function FormSkeleton({ fieldCount, children }: PropsWithChildren<{ fieldCount: number }>) {
-  return (
-    <Skeleton>
-      {children}
-      {Array.from({ length: fieldCount }, (_, index) => (
-        <Column key={index} gap="sm" style={styles.field}>
-          <SkeletonBlock width="24%" height={14} />
-          <SkeletonBlock height={sizes.input} radius={radii.input} />
-        </Column>
+        <RowGroupPlaceholder key={index} {...rowProps} />
       ))}
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-  row: { paddingVertical: spacing.md },
-  photo: { flex: 1, aspectRatio: sizes.cardPhotoAspectRatio },
-  hero: { padding: spacing.sm },
-  field: { paddingTop: spacing.xs },
-  lines: { gap: spacing.lg },
+  row: { minHeight: 52, paddingVertical: spacing.md },
+  avatarRow: { paddingVertical: spacing.lg },
+  lines: { gap: spacing.xs / 2 },
 });

@@ -13,12 +13,12 @@ export interface StatusPillProps {
 }
 
 export function StatusPill({ label, tone, icon }: StatusPillProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const color = tone === 'overlay' ? 'onPhotoOverlay' : tone;
   const backgroundColor = tone === 'overlay' ? colors.photoOverlay : colors[`${tone}Soft`];
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && (!isLargeText || tone === 'overlay') && <Icon name={icon} size={14} color={color} />}
       <Text
         variant={tone === 'overlay' ? 'photoLabel' : 'caption'}
         color={color}
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.input,
+    borderRadius: radii.sheet,
   },
   label: { flexShrink: 1 },
 });

@@ -1,14 +1,14 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '../theme';
 
-interface Props extends TextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props) {
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { typography, colors } = useTheme();
   return (
     <NativeText

@@ -13,10 +13,18 @@ import { createStylesHook, radii, sizes, spacing, useTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { SheetContext } from './SheetFooter';
 
+const WRAPPING_PROPS = {
+  multiline: true,
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'counter'> {
   label: string;
   /** Shows a counter. Longer text is kept, for the form's schema to refuse. */
   characterLimit?: number;
+  /** Wraps a long single-line value instead of scrolling it sideways. */
+  isWrapping?: boolean;
   leading?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -34,6 +42,7 @@ export function TextField({
   error,
   style,
   characterLimit,
+  isWrapping,
   leading,
   onFocus,
   onBlur,
@@ -53,6 +62,7 @@ export function TextField({
         <Input
           aria-label={label}
           allowFontScaling={false}
+          {...(isWrapping && WRAPPING_PROPS)}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.primary}
           onFocus={event => {
@@ -63,7 +73,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            isWrapping && styles.wrapping,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
       </View>
@@ -121,5 +135,6 @@ export const useInputStyles = createStylesHook(({ colors, typography }) => ({
     color: colors.text,
   },
   displayedValue: { paddingVertical: spacing.md },
+  wrapping: { alignSelf: 'center' },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 }));

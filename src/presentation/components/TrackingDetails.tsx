@@ -1,4 +1,5 @@
 import { formatPickupWindow } from '../../domain/orders';
+import { useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -6,7 +7,7 @@ import { Text } from './Text';
 function TrackingRow({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   return (
     <Row accessible gap="md">
-      <Icon name={icon} color="primary" />
+      {!useTheme().isLargeText && <Icon name={icon} color="primary" />}
       <Column flex={1}>
         <Text variant="small" color="textMuted">
           {label}

@@ -44,9 +44,10 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? `${name}, ${badgeCount} waiting` : name}
             onPress={selectTab}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, isSelected && !isNarrowScreen && styles.selectedTab]}
           >
             <View style={styles.icon}>
+              {isSelected && isNarrowScreen && <View style={styles.selectedIcon} />}
               {name === 'Sell' ? (
                 <BrandGradient style={[styles.icon, styles.sellIcon]}>
                   <Icon name="plus" size={18} color="onBrand" />
@@ -90,7 +91,15 @@ const useStyles = createStylesHook(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  narrowBar: { left: spacing.xs, right: spacing.xs },
+  narrowBar: { left: spacing.sm, right: spacing.sm },
+  // The label is nearly as wide as its tab, so the highlight surrounds only the icon.
+  selectedIcon: {
+    position: 'absolute',
+    width: 46,
+    height: 28,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primarySoft,
+  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   selectedTab: { backgroundColor: colors.primarySoft },
   icon: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center' },

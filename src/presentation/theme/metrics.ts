@@ -7,6 +7,8 @@ export const sizes = {
   input: 52,
   tabBar: 66,
   touchTarget: 44,
+  /** Between the cards of a list. */
+  listGap: 10,
   cardPhotoAspectRatio: 5 / 6,
 };
 

@@ -13,6 +13,7 @@ const TEXT_VARIANTS = {
   title: { fontFamily: BOLD, fontSize: 22, lineHeight: 28, maxScale: 1.5 },
   heading: { fontFamily: BOLD, fontSize: 17, lineHeight: 24, maxScale: 1.7 },
   headerTitle: { fontFamily: BOLD, fontSize: 17, lineHeight: 24, maxScale: 1.2 },
+  headerAction: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22, maxScale: 1.1 },
   button: { fontFamily: BOLD, fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   compactButton: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22, maxScale: 1.6 },
   input: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22, maxScale: 2 },

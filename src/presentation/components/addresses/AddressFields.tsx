@@ -31,10 +31,11 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues> }) 
         name="line1"
         label="Street address"
         autoComplete="street-address"
+        isWrapping
         autoCapitalize="words"
         {...focusNext('city')}
       />
-      <CityLayout gap="md" align="stretch">
+      <CityLayout gap={isLargeText ? 'lg' : 'md'} align="stretch">
         <FormTextField
           control={control}
           name="city"

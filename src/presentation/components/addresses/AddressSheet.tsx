@@ -15,10 +15,11 @@ import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { OfflineHint } from '../Offline';
 import { OptionCard } from '../OptionCard';
+import { ButtonPlaceholder } from '../Placeholders';
 import { SectionPlaceholder } from '../SectionPlaceholder';
 import { Sheet } from '../Sheet';
 import { SheetFooter } from '../SheetFooter';
-import { RowsSkeleton } from '../Skeleton';
+import { RowGroupPlaceholder, Skeleton } from '../Skeleton';
 import { Column } from '../Stack';
 import { AddressFields } from './AddressFields';
 import { useAddressForm } from './useAddressForm';
@@ -98,7 +99,10 @@ function AddressChooser({
   if (!addresses) {
     return (
       <SectionPlaceholder query={query} subject="your addresses" isOutlined>
-        <RowsSkeleton rowCount={2} leading="icon" />
+        <Skeleton>
+          <RowGroupPlaceholder leading="icon" detailCount={2} isOutlined />
+          <ButtonPlaceholder />
+        </Skeleton>
       </SectionPlaceholder>
     );
   }

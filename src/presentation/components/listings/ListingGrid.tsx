@@ -7,7 +7,7 @@ import { useOpenListing } from '../../hooks/useOpenListing';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import { PagedList } from '../PagedList';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../Skeleton';
 import { Column, Row } from '../Stack';
 import { ListingTile } from './ListingTile';
 
@@ -21,7 +21,7 @@ interface Props {
   onOpen?(): void;
 }
 
-export function useColumnCount(): number {
+function useColumnCount(): number {
   return useTheme().isLargeText ? 1 : 2;
 }
 
@@ -29,17 +29,21 @@ export function TileSkeleton() {
   return (
     <Column gap="sm">
       <SkeletonBlock radius={radii.photo} style={styles.photoSkeleton} />
-      <SkeletonBlock width="40%" height={14} />
-      <SkeletonBlock width="80%" height={12} />
-      <SkeletonBlock width="55%" height={12} />
+      <Column>
+        <SkeletonLine variant="heading" width="40%" />
+        <SkeletonLine variant="small" width="80%" />
+        <SkeletonLine variant="small" width="55%" />
+      </Column>
     </Column>
   );
 }
 
-function GridSkeleton({ columnCount }: { columnCount: number }) {
+/** `isInset` is for a parent that already has the screen's gutter. */
+export function GridSkeleton({ isInset }: { isInset?: boolean }) {
+  const columnCount = useColumnCount();
   return (
     <Skeleton>
-      <Row isWrapping>
+      <Row isWrapping style={isInset && styles.insetGrid}>
         {Array.from({ length: columnCount * 3 }, (_, index) => (
           <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <TileSkeleton />
@@ -71,7 +75,7 @@ export function ListingGrid({ list, emptyState, header, onOpen }: Props) {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       emptyState={emptyState}
-      skeleton={<GridSkeleton columnCount={columnCount} />}
+      skeleton={<GridSkeleton />}
       refreshControl={useRefreshControl(list.refresh)}
       contentContainerStyle={styles.content}
     />
@@ -80,6 +84,7 @@ export function ListingGrid({ list, emptyState, header, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter - CELL_PADDING },
+  insetGrid: { marginHorizontal: -CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
   photoSkeleton: { aspectRatio: sizes.cardPhotoAspectRatio },

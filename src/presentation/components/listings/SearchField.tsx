@@ -14,12 +14,14 @@ interface Props
       TextInputProps,
       'aria-label' | 'autoCapitalize' | 'autoFocus' | 'placeholder' | 'onSubmitEditing'
     > {
+  shortPlaceholder?: string;
   value: string;
   onChangeText(text: string): void;
 }
 
 export function SearchField({
   placeholder = 'Search Sorella',
+  shortPlaceholder,
   isOnGroupedBackground,
   ...props
 }: Props) {
@@ -30,7 +32,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label="Search listings"
-        placeholder={useSearchPlaceholder(placeholder)}
+        placeholder={useSearchPlaceholder(placeholder, shortPlaceholder)}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         allowFontScaling={false}

@@ -4,10 +4,10 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 import { Row } from '../Stack';
 
-/** Returns `placeholder`, or a single word at a width or text size where it would not fit. */
-export function useSearchPlaceholder(placeholder: string): string {
+/** Returns `placeholder`, or `shortPlaceholder` at a width or text size where it would not fit. */
+export function useSearchPlaceholder(placeholder: string, shortPlaceholder = 'Search'): string {
   const isNarrowScreen = useIsNarrowScreen();
-  return useTheme().isLargeText || isNarrowScreen ? 'Search' : placeholder;
+  return useTheme().isLargeText || isNarrowScreen ? shortPlaceholder : placeholder;
 }
 
 export interface SearchPillProps {

@@ -32,7 +32,7 @@ export function MessageBubble({ body, senderName, isOutgoing, hasFailed }: Props
   );
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText }) => ({
+const useStyles = createStylesHook(({ colors, isDark, isLargeText }) => ({
   bubble: {
     maxWidth: isLargeText ? '92%' : '78%',
     paddingHorizontal: 14,
@@ -42,12 +42,12 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   incoming: {
     alignSelf: 'flex-start',
     borderTopLeftRadius: spacing.xs,
-    backgroundColor: colors.surface,
+    backgroundColor: isDark ? colors.border : colors.surface,
   },
   outgoing: {
     alignSelf: 'flex-end',
     borderTopRightRadius: spacing.xs,
-    backgroundColor: colors.primarySoft,
+    backgroundColor: colors.outgoingBubble,
   },
   failed: { backgroundColor: colors.dangerSoft },
 }));

@@ -3,6 +3,7 @@ import { formatDayAndTime } from '../../../domain/dates';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../Button';
 import { SectionPlaceholder } from '../SectionPlaceholder';
+import { SeparatedText } from '../SeparatedText';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { MessageBubble } from './MessageBubble';
@@ -33,9 +34,13 @@ export function Transcript({ query }: { query: PagedQuery<Schemas['TranscriptMes
       {messages.length === 0 && <Text color="textMuted">They haven’t sent any messages.</Text>}
       {messages.map(({ id, side, senderName, body, sentAt }) => (
         <Column key={id} gap="xs">
-          <Text variant="small" color="textMuted" align={side === 'seller' ? 'right' : 'left'}>
+          <SeparatedText
+            variant="small"
+            color="textMuted"
+            align={side === 'seller' ? 'right' : 'left'}
+          >
             {`${senderName} · ${SIDE_LABELS[side]} · ${formatDayAndTime(sentAt)}`}
-          </Text>
+          </SeparatedText>
           <MessageBubble body={body} senderName={senderName} isOutgoing={side === 'seller'} />
         </Column>
       ))}

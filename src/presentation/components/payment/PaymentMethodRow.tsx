@@ -1,11 +1,12 @@
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import type { usePaymentMethodQuery } from '../../../data/queries/orders';
-import { sizes, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { SectionPlaceholder } from '../SectionPlaceholder';
+import { RowGroupSkeleton } from '../Skeleton';
 import { useShowToast } from '../Toast';
 
 interface Props {
@@ -15,7 +16,6 @@ interface Props {
 
 /** The card on file. It is changed on the provider's own page, so its number never reaches us. */
 export function PaymentMethodRow({ query, isDisabled }: Props) {
-  const { colors } = useTheme();
   const showToast = useShowToast();
   const method = query.data;
 
@@ -23,50 +23,36 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
     Linking.openURL(url).catch(() => showToast('We couldn’t open the payment provider’s page.'));
   }
 
-  function renderRow() {
-    if (method) {
-      const actionLabel = method.label ? 'Change' : 'Add';
-      return (
-        <ListRow
-          icon="credit-card"
-          label={method.label ?? 'No payment method yet'}
-          description={method.label ? undefined : 'Add one to pay.'}
-          trailing={
-            <Button
-              label={actionLabel}
-              accessibilityLabel={`${actionLabel} payment method`}
-              variant="text"
-              size="compact"
-              isDisabled={isDisabled}
-              onPress={() => openProviderPage(method.managementUrl)}
-              style={styles.action}
-            />
-          }
-        />
-      );
-    }
+  if (!method) {
     return (
-      <ListRow
-        icon="credit-card"
-        label="Payment method"
-        trailing={
-          <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />
-        }
-      />
+      <SectionPlaceholder query={query} subject="your payment method" isOutlined>
+        <RowGroupSkeleton leading="icon" detailCount={0} isOutlined />
+      </SectionPlaceholder>
     );
   }
-
-  const card = <RowGroup isOutlined>{renderRow()}</RowGroup>;
-  return method ? (
-    card
-  ) : (
-    <SectionPlaceholder query={query} subject="your payment method" isOutlined>
-      {card}
-    </SectionPlaceholder>
+  const actionLabel = method.label ? 'Change' : 'Add';
+  return (
+    <RowGroup isOutlined>
+      <ListRow
+        icon="credit-card"
+        label={method.label ?? 'No payment method yet'}
+        description={method.label ? undefined : 'Add one to pay.'}
+        trailing={
+          <Button
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} payment method`}
+            variant="text"
+            size="compact"
+            isDisabled={isDisabled}
+            onPress={() => openProviderPage(method.managementUrl)}
+            style={styles.action}
+          />
+        }
+      />
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
   action: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
-  spinner: { height: sizes.touchTarget },
 });

@@ -54,9 +54,8 @@ export function PaymentSheet({ isOpen, onClose, totalMinor, order, onPay, isBusy
         <Text variant="title">{total}</Text>
       </Row>
       <PaymentMethodRow query={methodQuery} isDisabled={isBusy} />
-      {notice ? (
-        <Notice {...notice} />
-      ) : (
+      {notice && <Notice {...notice} />}
+      {!notice && isOnline && (
         <Text variant="small" color="textMuted" align="center">
           We hold your money while you check the item.
         </Text>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { radii } from '../../theme';
 import { Photo } from '../Photo';
@@ -9,11 +10,10 @@ interface Props {
   urls: string[];
   /** Names the set, as in "Buyer’s photo". */
   label: string;
-  size?: number;
 }
 
 /** Thumbnails that open full screen. */
-export function PhotoStrip({ urls, label, size = 72 }: Props) {
+export function PhotoStrip({ urls, label }: Props) {
   const navigation = useNavigation();
   return (
     <Row gap="sm" isWrapping>
@@ -23,9 +23,13 @@ export function PhotoStrip({ urls, label, size = 72 }: Props) {
           aria-label={`${label} ${index + 1} of ${urls.length}`}
           onPress={() => navigation.navigate('PhotoViewer', { urls, index })}
         >
-          <Photo uri={url} style={{ width: size, height: size, borderRadius: radii.thumbnail }} />
+          <Photo uri={url} style={styles.photo} />
         </Touchable>
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: 72, height: 72, borderRadius: radii.thumbnail },
+});

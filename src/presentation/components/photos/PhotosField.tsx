@@ -50,7 +50,8 @@ export function PhotosField({
 
   const columnCount = useTheme().isLargeText ? 3 : 4;
   const rowWidth = useSafeAreaFrame().width - 2 * spacing.gutter;
-  const width = Math.floor((rowWidth - (columnCount - 1) * spacing.sm) / columnCount);
+  // The slack keeps rounding from wrapping a full row.
+  const width = (rowWidth - (columnCount - 1) * spacing.sm) / columnCount - 0.1;
   const tileSize = { width, height: width / sizes.cardPhotoAspectRatio };
 
   function listActions(): SheetAction[] {

@@ -21,12 +21,15 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
+import { FieldPlaceholder, ParagraphPlaceholder } from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { FormSkeleton } from '../../components/Skeleton';
+import { RowPlaceholder, Skeleton } from '../../components/Skeleton';
+import { Row } from '../../components/Stack';
 import { Toggle } from '../../components/Toggle';
 import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing, useTheme } from '../../theme';
 
 function describeDeletion(replacement: Address | undefined): string {
   const orderNote = 'Orders already placed keep this address.';
@@ -133,13 +136,30 @@ function AddressForm({ addresses, addressId }: { addresses: Address[]; addressId
   );
 }
 
+function AddressFormSkeleton() {
+  const { isLargeText } = useTheme();
+  return (
+    <Skeleton gap={spacing.lg}>
+      <FieldPlaceholder />
+      <FieldPlaceholder />
+      <Row gap="md">
+        <FieldPlaceholder flex={3} />
+        {!isLargeText && <FieldPlaceholder flex={2} />}
+      </Row>
+      <FieldPlaceholder />
+      <ParagraphPlaceholder variant="small" lineCount={2} />
+      <RowPlaceholder leading="icon" />
+    </Skeleton>
+  );
+}
+
 export function AddressFormScreen({ route }: ScreenProps<'AddressForm'>) {
   return (
     <QueryScreen
       query={useAddressesQuery()}
       title={route.params?.addressId ? 'Edit address' : 'New address'}
       background="plain"
-      skeleton={<FormSkeleton fieldCount={5} />}
+      skeleton={<AddressFormSkeleton />}
     >
       {addresses => <AddressForm addresses={addresses} addressId={route.params?.addressId} />}
     </QueryScreen>

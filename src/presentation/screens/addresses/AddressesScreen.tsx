@@ -37,7 +37,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
     <QueryScreen
       query={query}
       title="Addresses"
-      skeleton={<RowGroupSkeleton rowCount={3} leading="icon" />}
+      skeleton={<RowGroupSkeleton rowCount={2} leading="icon" detailCount={2} />}
     >
       {addresses => (
         <Screen

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { IconCircle } from '../../components/IconCircle';
 import { IconList, type IconListItem } from '../../components/IconList';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
 
 const BENEFITS: IconListItem[] = [
   {
@@ -24,11 +27,11 @@ export function BenefitList() {
 /** The benefits side by side. */
 export function BenefitStrip() {
   return (
-    <Row gap="xs" align="flex-start">
+    <Row align="flex-start" style={styles.strip}>
       {BENEFITS.map(({ icon, title }) => (
         <Column key={title} flex={1} gap="xs" align="center">
           <IconCircle icon={icon} />
-          <Text variant="small" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center">
             {title}
           </Text>
         </Column>
@@ -36,3 +39,5 @@ export function BenefitStrip() {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ strip: { marginTop: spacing.md } });

@@ -99,10 +99,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '70%' },
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, padding: spacing.xl },
-  compactHero: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  compactHero: { paddingVertical: spacing.md },
   panel: {
     minHeight: '45%',
-    paddingHorizontal: spacing.gutter + spacing.xs,
+    paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xl,
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,

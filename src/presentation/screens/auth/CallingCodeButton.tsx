@@ -4,10 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePhoneRegionsQuery } from '../../../data/queries/auth';
 import { filterPhoneRegions, formatCallingCode } from '../../../domain/phones';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Sheet } from '../../components/Sheet';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
@@ -25,11 +24,11 @@ function RegionRows({ region, onChange, searchText }: Props & { searchText: stri
   if (!query.data) {
     return (
       <QueryPlaceholder query={query}>
-        <Skeleton>
+        <Skeleton gap={0}>
           {Array.from({ length: 10 }, (_, index) => (
-            <Row key={index} justify="space-between" style={styles.placeholder}>
-              <SkeletonBlock width="45%" height={14} />
-              <SkeletonBlock width={36} height={14} />
+            <Row key={index} justify="space-between" style={styles.region}>
+              <SkeletonLine width="45%" />
+              <SkeletonLine width={36} />
             </Row>
           ))}
         </Skeleton>
@@ -45,14 +44,22 @@ function RegionRows({ region, onChange, searchText }: Props & { searchText: stri
     ...matches.filter(match => match.region !== region),
   ];
   return selectedFirst.map(match => (
-    <ListRow
+    <Touchable
       key={match.region}
-      label={match.name}
-      description={match.region === region ? 'Selected' : undefined}
-      value={`+${match.callingCode}`}
-      hasChevron={false}
+      aria-label={`${match.name} +${match.callingCode}${match.region === region ? ', selected' : ''}`}
       onPress={() => onChange(match.region)}
-    />
+      style={styles.region}
+    >
+      <Text
+        variant="bodyStrong"
+        color={match.region === region ? 'primary' : 'text'}
+        style={styles.regionName}
+      >
+        {match.name}
+      </Text>
+      {match.region === region && <Icon name="check" color="primary" />}
+      <Text color="textMuted">+{match.callingCode}</Text>
+    </Touchable>
   ));
 }
 
@@ -104,7 +111,16 @@ export function CallingCodeButton({ region, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { paddingVertical: spacing.md },
+  region: {
+    minHeight: 52,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  regionName: { flexGrow: 1, flexShrink: 1 },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

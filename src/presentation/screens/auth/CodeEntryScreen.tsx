@@ -17,12 +17,14 @@ import { StatusHero } from '../../components/StatusHero';
 import { useShowToast } from '../../components/Toast';
 import { hasFieldErrors } from '../../hooks/formErrors';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
 export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>) {
   const { phone, email } = route.params;
   const { phoneRegion, supportEmail } = useConfig();
+  const { isLargeText } = useTheme();
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const verification = useVerifyCodeMutation();
@@ -92,7 +94,7 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
       }
     >
       <StatusHero
-        icon="mail-open"
+        icon={isLargeText ? undefined : 'mail-open'}
         iconSize={72}
         title="Check your email"
         message={`Enter the ${CODE_LENGTH}-digit code sent to ${destination}.`}

@@ -10,6 +10,7 @@ import { SearchField } from '../../components/listings/SearchField';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { RowsSkeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,6 +45,7 @@ export function ClaimQueueScreen({ navigation }: ScreenProps<'ClaimQueue'>) {
           isOnGroupedBackground
           aria-label="Order reference"
           placeholder="Order reference, like 4F7K-2M"
+          shortPlaceholder="Order reference"
           autoCapitalize="characters"
           value={typedText}
           onChangeText={setTypedText}
@@ -52,6 +54,7 @@ export function ClaimQueueScreen({ navigation }: ScreenProps<'ClaimQueue'>) {
       <PagedList
         key={status}
         query={query}
+        skeleton={<RowsSkeleton detailCount={2} />}
         renderItem={({ item }) => (
           <RowGroup>
             <ClaimRow claim={item} />

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { useClaimReviewQuery } from '../../../data/queries/claims';
 import { useMe } from '../../../data/queries/me';
@@ -18,9 +19,9 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { ClaimReviewSkeleton } from './ClaimReviewSkeleton';
-import { BlockerHint, DecisionFooter } from './DecisionFooter';
+import { DecisionFooter } from './DecisionFooter';
 import { DeliveryNotice } from './DeliveryNotice';
 import { EvidenceComparison } from './EvidenceComparison';
 import { RefundAttempts } from './RefundAttempts';
@@ -45,7 +46,7 @@ function SellerReply({ review: { reply, status } }: { review: ClaimReview }) {
 
 function OrderProgress({ review }: { review: ClaimReview }) {
   return (
-    <Card title="Order timeline">
+    <Card title="Order timeline" style={styles.timeline}>
       <Timeline
         steps={review.orderTimeline.map(({ state, at }) => ({
           label: ORDER_STATE_LABELS[state],
@@ -71,7 +72,6 @@ function LoadedReview({
   onRefresh(): Promise<unknown>;
 }) {
   const notice = describeReviewState(review, useMe().id);
-  const { isLargeText } = useTheme();
   const { buyerHistory, sellerHistory } = review;
   return (
     <Screen
@@ -81,10 +81,6 @@ function LoadedReview({
       footer={<DecisionFooter review={review} />}
     >
       {notice && <Notice {...notice} />}
-      {/* The other blockers have a notice that says the same. */}
-      {isLargeText && review.rejectBlocker === 'refund_unconfirmed' && (
-        <BlockerHint review={review} />
-      )}
       {review.allowedActions.includes('mark_delivered') && <DeliveryNotice review={review} />}
       <EvidenceComparison review={review} />
       <SellerReply review={review} />
@@ -119,3 +115,5 @@ export function ClaimReviewScreen({ route }: ScreenProps<'ClaimReview'>) {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ timeline: { gap: spacing.md } });

@@ -1,39 +1,42 @@
 import { Card, Divider } from '../../components/Card';
+import { CardPlaceholder, ParagraphPlaceholder } from '../../components/Placeholders';
 import {
-  CardPlaceholder,
-  PhotoPairPlaceholder,
+  RowGroupPlaceholder,
   Skeleton,
   SkeletonBlock,
+  SkeletonLine,
 } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
+import { radii, sizes, useTheme } from '../../theme';
 
-function CaptionPlaceholder() {
+function EvidencePlaceholder() {
   return (
-    <Column flex={1} gap="sm">
-      <SkeletonBlock width="60%" height={12} />
-      <SkeletonBlock height={12} />
-      <SkeletonBlock width="85%" height={12} />
+    <Column gap="sm" flex={useTheme().isLargeText ? undefined : 1}>
+      <SkeletonLine variant="label" width="70%" />
+      <SkeletonBlock radius={radii.thumbnail} style={{ aspectRatio: sizes.cardPhotoAspectRatio }} />
+      <SkeletonLine variant="label" width="50%" />
+      <ParagraphPlaceholder variant="small" lineCount={5} />
     </Column>
   );
 }
 
 export function ClaimReviewSkeleton() {
+  const Layout = useTheme().isLargeText ? Column : Row;
   return (
     <Skeleton>
       <Card>
-        <Column gap="md">
-          <SkeletonBlock width="55%" height={14} />
-          <SkeletonBlock width="70%" height={12} />
-          <Divider />
-          <PhotoPairPlaceholder />
-          <Row gap="md">
-            <CaptionPlaceholder />
-            <CaptionPlaceholder />
-          </Row>
+        <Column>
+          <SkeletonLine width="55%" />
+          <SkeletonLine variant="small" width="70%" />
         </Column>
+        <Divider />
+        <Layout gap="md">
+          <EvidencePlaceholder />
+          <EvidencePlaceholder />
+        </Layout>
       </Card>
       <CardPlaceholder />
-      <CardPlaceholder />
+      <RowGroupPlaceholder rowCount={2} leading="icon" />
     </Skeleton>
   );
 }

@@ -21,21 +21,20 @@ const BLOCKER_HINTS: Record<NonNullable<ClaimReview['rejectBlocker']>, string> =
   delivery_not_recorded: 'Reject is off until the delivery is recorded.',
 };
 
+// One line at a large text size, where the footer would otherwise cover the evidence.
+const SHORT_BLOCKER_HINTS: typeof BLOCKER_HINTS = {
+  conflict_of_interest: 'You’re involved.',
+  refund_in_progress: 'Refund in progress.',
+  refund_unconfirmed: 'Refund unconfirmed.',
+  delivery_not_recorded: 'No delivery recorded.',
+};
+
 const REJECT_PRESETS = {
   'Matches the listing': 'The item in the photos matches the listing as it was sold.',
   'Flaw was disclosed': 'The listing showed or described this flaw before the sale.',
   'Problem not shown': 'The photos don’t show the problem that was reported.',
   'Fit or change of mind': 'Buyer protection doesn’t cover fit or a change of mind.',
 };
-
-/** Says why a decision is disabled. Large text moves it from the footer into the content. */
-export function BlockerHint({ review: { rejectBlocker } }: { review: ClaimReview }) {
-  return rejectBlocker ? (
-    <Text variant="small" color="textMuted" align="center">
-      {BLOCKER_HINTS[rejectBlocker]}
-    </Text>
-  ) : null;
-}
 
 export function DecisionFooter({ review }: { review: ClaimReview }) {
   const isOnline = useIsOnline();
@@ -49,7 +48,11 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
 
   return (
     <>
-      {!isLargeText && <BlockerHint review={review} />}
+      {rejectBlocker && (
+        <Text variant="small" color="textMuted" align="center">
+          {(isLargeText ? SHORT_BLOCKER_HINTS : BLOCKER_HINTS)[rejectBlocker]}
+        </Text>
+      )}
       {canDecide ? (
         <>
           <OfflineHint />

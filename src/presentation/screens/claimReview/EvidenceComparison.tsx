@@ -9,6 +9,7 @@ import { Card, Divider } from '../../components/Card';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { ERASED_STATEMENT_TEXT } from '../../components/claims/StatementCard';
 import { Photo } from '../../components/Photo';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
@@ -42,7 +43,7 @@ function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps)
           <StatusPill tone="overlay" icon="zoom-in" label={photoCount} />
         </View>
       </Touchable>
-      <Text variant="label">{details}</Text>
+      <SeparatedText variant="label">{details}</SeparatedText>
       <Text selectable variant="small" color={text ? 'text' : 'textMuted'}>
         {text ? `“${text}”` : emptyText}
       </Text>
@@ -59,10 +60,9 @@ export function EvidenceComparison({ review }: { review: ClaimReview }) {
     <Card>
       <Column>
         <Text variant="bodyStrong">{order.title}</Text>
-        <Text selectable variant="small" color="textMuted">
-          Order {order.referenceCode} · {formatCount(order.quantity, 'item')} ·{' '}
-          {formatMoney(order.totalMinor)}
-        </Text>
+        <SeparatedText selectable variant="small" color="textMuted">
+          {`Order ${order.referenceCode} · ${formatCount(order.quantity, 'item')} · ${formatMoney(order.totalMinor)}`}
+        </SeparatedText>
       </Column>
       <Divider />
       <Layout gap="md" align="stretch">

@@ -1,6 +1,7 @@
 import type { ClaimReview } from '../../../domain/claims';
 import { formatDayAndTime } from '../../../domain/dates';
 import { Card, Divider } from '../../components/Card';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
@@ -25,9 +26,9 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
         {review.refundAttempts.map(attempt => (
           <Column key={attempt.id} role="listitem" accessible>
             <Row gap="sm" justify="space-between" isWrapping>
-              <Text variant="bodyStrong">
-                {attempt.staffName} · {formatDayAndTime(attempt.createdAt)}
-              </Text>
+              <SeparatedText variant="bodyStrong">
+                {`${attempt.staffName} · ${formatDayAndTime(attempt.createdAt)}`}
+              </SeparatedText>
               <StatusPill {...ATTEMPT_PILLS[attempt.status]} />
             </Row>
             {attempt.reason ? (
@@ -46,10 +47,14 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
       {review.status === 'open' && (
         <>
           <Divider />
-          <Text selectable variant="small" color="textMuted">
-            Reference for the payment provider:{'\n'}
-            {review.id}
-          </Text>
+          <Column>
+            <Text variant="small" color="textMuted">
+              Payment provider’s reference. Hold it to copy.
+            </Text>
+            <Text selectable variant="label">
+              {review.id}
+            </Text>
+          </Column>
         </>
       )}
     </Card>

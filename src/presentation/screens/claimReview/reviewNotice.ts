@@ -10,14 +10,14 @@ function describeDecision(review: ClaimReview, decidedAt: string, staffId: strin
       tone: 'success',
       icon: 'circle-check',
       title: `Refunded by ${name}`,
-      message: `${time}. The payment provider confirmed it, and both members have been told.`,
+      message: `${time}\nThe payment provider confirmed it, and both members have been told.`,
     };
   }
   return {
     tone: 'neutral',
     icon: 'circle-x',
     title: `Rejected by ${name}`,
-    message: `${time}. ${review.rejectReason}`,
+    message: `${time}\n${review.rejectReason}`,
   };
 }
 

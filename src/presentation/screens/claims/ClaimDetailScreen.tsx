@@ -11,9 +11,14 @@ import { StatementCard } from '../../components/claims/StatementCard';
 import { Header } from '../../components/Header';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
+import {
+  AmountsPlaceholder,
+  HeroPlaceholder,
+  TimelinePlaceholder,
+} from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { StatusSkeleton } from '../../components/Skeleton';
+import { RowGroupPlaceholder, Skeleton } from '../../components/Skeleton';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
@@ -43,12 +48,23 @@ function Statements({ claim }: { claim: Claim }) {
   );
 }
 
+function ClaimSkeleton() {
+  return (
+    <Skeleton>
+      <HeroPlaceholder />
+      <RowGroupPlaceholder />
+      <TimelinePlaceholder stepCount={4} />
+      <AmountsPlaceholder />
+    </Skeleton>
+  );
+}
+
 export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetail'>) {
   const { claimId } = route.params;
   const query = useClaimQuery(claimId, { isPolling: useIsFocused() });
   const formatMoney = useFormatMoney();
   return (
-    <QueryScreen query={query} title="Claim" skeleton={<StatusSkeleton />}>
+    <QueryScreen query={query} title="Claim" skeleton={<ClaimSkeleton />}>
       {claim => (
         <Screen
           header={<Header title={claim.role === 'buyer' ? 'Your claim' : 'Buyer’s claim'} />}

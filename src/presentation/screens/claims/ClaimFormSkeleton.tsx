@@ -1,15 +1,21 @@
-import { Card, RowGroup } from '../../components/Card';
-import { RowPlaceholder, Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Card } from '../../components/Card';
+import { FieldPlaceholder, ParagraphPlaceholder } from '../../components/Placeholders';
+import {
+  RowGroupPlaceholder,
+  RowPlaceholder,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonLine,
+} from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 function StatementFieldsPlaceholder() {
   return (
     <>
-      <SkeletonBlock width="40%" height={14} />
-      <SkeletonBlock height={104} radius={radii.input} />
-      <SkeletonBlock width="20%" height={14} />
-      <SkeletonBlock height={104} radius={radii.photo} />
+      <FieldPlaceholder height={104} />
+      <SkeletonLine variant="small" width="85%" />
+      <FieldPlaceholder height={104} />
     </>
   );
 }
@@ -17,14 +23,14 @@ function StatementFieldsPlaceholder() {
 /** The item, the three reasons, a text field and photos. */
 export function ClaimFormSkeleton() {
   return (
-    <Skeleton>
+    <Skeleton gap={spacing.lg}>
       <RowPlaceholder />
-      <SkeletonBlock width="40%" height={18} />
-      {Array.from({ length: 3 }, (_, index) => (
-        <RowGroup key={index} isOutlined>
-          <RowPlaceholder leading="icon" />
-        </RowGroup>
-      ))}
+      <Column gap="sm">
+        <SkeletonLine variant="heading" width="40%" />
+        {Array.from({ length: 3 }, (_, index) => (
+          <RowGroupPlaceholder key={index} leading="icon" isOutlined />
+        ))}
+      </Column>
       <StatementFieldsPlaceholder />
     </Skeleton>
   );
@@ -33,18 +39,14 @@ export function ClaimFormSkeleton() {
 /** The buyer's report, a text field and photos. */
 export function ReplyFormSkeleton() {
   return (
-    <Skeleton>
+    <Skeleton gap={spacing.lg}>
       <Card isOutlined>
-        <Column gap="md">
-          <SkeletonBlock width="50%" height={12} />
-          <SkeletonBlock height={14} />
-          <SkeletonBlock width="92%" height={14} />
-          <SkeletonBlock width="70%" height={14} />
-          <Row gap="sm">
-            <SkeletonBlock width={72} height={72} radius={radii.thumbnail} />
-            <SkeletonBlock width={72} height={72} radius={radii.thumbnail} />
-          </Row>
-        </Column>
+        <SkeletonLine variant="label" width="50%" />
+        <ParagraphPlaceholder lineCount={4} />
+        <Row gap="sm">
+          <SkeletonBlock width={72} height={72} radius={radii.thumbnail} />
+          <SkeletonBlock width={72} height={72} radius={radii.thumbnail} />
+        </Row>
       </Card>
       <StatementFieldsPlaceholder />
     </Skeleton>

@@ -14,7 +14,7 @@ function describeBuyerStatus({ status, order }: Claim, formatMoney: FormatMoney)
         icon: 'shield-ellipsis',
         tone: 'primary',
         title: 'We’re reviewing your claim',
-        message: `Your ${total} stays on hold until our team decides. Keep the item and its packaging until then.`,
+        message: `Your ${total} is on hold until we decide. Please keep the item and its packaging.`,
       };
     case 'refunded':
       return {
@@ -29,7 +29,7 @@ function describeBuyerStatus({ status, order }: Claim, formatMoney: FormatMoney)
         icon: 'shield-x',
         tone: 'neutral',
         title: 'Your claim wasn’t approved',
-        message: 'There is no refund, and the order is now complete.',
+        message: 'There is no refund for this order, which is now complete.',
       };
   }
 }
@@ -42,7 +42,7 @@ function describeSellerStatus({ status, reply }: Claim): StatusHeroProps {
         tone: 'warning',
         title: 'Your payout is on hold',
         message: reply
-          ? 'We have your reply. Our team is reviewing both sides.'
+          ? 'We have your reply. Our team is now reviewing both sides of the claim.'
           : 'The buyer reported a problem. Reply soon, because our team may decide without waiting.',
       };
     case 'refunded':

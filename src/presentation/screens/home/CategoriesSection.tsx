@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { radii, spacing, useTheme } from '../../theme';
 import { MadeByMembers } from './MadeByMembers';
 
@@ -20,32 +21,38 @@ export function CategoriesSection() {
   const navigation = useNavigation();
   const { categoryTints, isLargeText } = useTheme();
   const { query, refresh } = useListings('home', MEMBER_MADE_FILTERS);
+  const { scrollEdge, onScroll } = useScrollEdge();
   useRefetchOnFocus(query);
   return (
-    <ScrollView
-      refreshControl={useRefreshControl(refresh)}
-      contentContainerStyle={[styles.content, { paddingBottom: useBottomClearance() }]}
-    >
-      <Row isWrapping align="stretch" style={styles.tiles}>
-        {CATEGORIES.map(category => (
-          <Touchable
-            key={category}
-            onPress={() => navigation.navigate('Search', { categories: [category] })}
-            style={[
-              styles.tile,
-              isLargeText && styles.wideTile,
-              { backgroundColor: categoryTints[category] },
-            ]}
-          >
-            <Icon name={CATEGORY_ICONS[category]} size={26} />
-            <Text variant="caption" align="center">
-              {CATEGORY_LABELS[category]}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
-      <MadeByMembers query={query} />
-    </ScrollView>
+    <>
+      {scrollEdge}
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        refreshControl={useRefreshControl(refresh)}
+        contentContainerStyle={[styles.content, { paddingBottom: useBottomClearance() }]}
+      >
+        <Row isWrapping align="stretch" style={styles.tiles}>
+          {CATEGORIES.map(category => (
+            <Touchable
+              key={category}
+              onPress={() => navigation.navigate('Search', { categories: [category] })}
+              style={[
+                styles.tile,
+                isLargeText && styles.wideTile,
+                { backgroundColor: categoryTints[category] },
+              ]}
+            >
+              <Icon name={CATEGORY_ICONS[category]} size={26} />
+              <Text variant="caption" align="center">
+                {CATEGORY_LABELS[category]}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+        <MadeByMembers query={query} />
+      </ScrollView>
+    </>
   );
 }
 
@@ -57,10 +64,17 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     minHeight: 96,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
+    // A fixed offset aligns the icons when one label wraps.
+    paddingTop: 22,
     padding: spacing.xs,
     borderRadius: radii.photo,
   },
-  wideTile: { flexBasis: '100%', minHeight: 64, flexDirection: 'row' },
+  wideTile: {
+    flexBasis: '100%',
+    minHeight: 64,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: spacing.xs,
+  },
 });

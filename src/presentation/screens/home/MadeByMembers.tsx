@@ -13,10 +13,13 @@ import { Skeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useOpenListing } from '../../hooks/useOpenListing';
-import { createStylesHook, spacing } from '../../theme';
+import { useVerificationGate } from '../../hooks/useVerificationGate';
+import { createStylesHook, sizes, spacing } from '../../theme';
 
 function MemberMadeListings({ query }: Pick<CardList, 'query'>) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const runIfVerified = useVerificationGate();
   const openListing = useOpenListing();
   const cards = listPageItems(query.data);
   if (cards.length > 0) {
@@ -42,7 +45,14 @@ function MemberMadeListings({ query }: Pick<CardList, 'query'>) {
           icon="scissors"
           title="Do you make or bake?"
           message="List it under Handmade or Food & desserts and it appears here."
-        />
+        >
+          <Button
+            label="List an item"
+            size="compact"
+            onPress={() => runIfVerified(() => navigation.navigate('ListingForm'))}
+            style={styles.sellButton}
+          />
+        </Notice>
       </View>
     );
   }
@@ -72,13 +82,15 @@ export function MadeByMembers({ query }: Pick<CardList, 'query'>) {
         <Text variant="heading" role="heading" style={styles.title}>
           Made by members
         </Text>
-        <Button
-          label="See all"
-          accessibilityLabel="See all made by members"
-          variant="text"
-          size="compact"
-          onPress={() => navigation.navigate('Search', { categories: MEMBER_MADE_CATEGORIES })}
-        />
+        {listPageItems(query.data).length > 0 && (
+          <Button
+            label="See all"
+            accessibilityLabel="See all made by members"
+            variant="text"
+            size="compact"
+            onPress={() => navigation.navigate('Search', { categories: MEMBER_MADE_CATEGORIES })}
+          />
+        )}
       </Row>
       <MemberMadeListings query={query} />
     </View>
@@ -86,7 +98,12 @@ export function MadeByMembers({ query }: Pick<CardList, 'query'>) {
 }
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
-  header: { paddingLeft: spacing.gutter, paddingBottom: spacing.xs },
+  sellButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingLeft: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
   title: { flex: 1 },
   strip: { gap: 10, paddingHorizontal: spacing.gutter },
   tiles: { gap: 10 },

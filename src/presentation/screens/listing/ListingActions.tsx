@@ -8,11 +8,18 @@ import { Button } from '../../components/Button';
 import { OfflineHint } from '../../components/Offline';
 import { ScreenFooter } from '../../components/Screen';
 import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 
 const BUY_LABELS = { active: 'Buy', sold_out: 'Sold', paused: 'Unavailable' };
 
-export function ListingActions({ listing }: { listing: Listing | ListingCard }) {
+interface Props {
+  listing: Listing | ListingCard;
+  /** The request for the full listing failed, so `listing` stays a card. */
+  hasLoadFailed: boolean;
+}
+
+export function ListingActions({ listing, hasLoadFailed }: Props) {
   const navigation = useNavigation();
   const runIfVerified = useVerificationGate();
   const isOnline = useIsOnline();
@@ -39,6 +46,11 @@ export function ListingActions({ listing }: { listing: Listing | ListingCard }) 
   return (
     <ScreenFooter>
       <OfflineHint />
+      {isOnline && hasLoadFailed && (
+        <Text variant="small" color="textMuted" align="center">
+          Available once the details load.
+        </Text>
+      )}
       <Row gap="sm" isWrapping>
         <Button
           label="Message seller"

@@ -65,7 +65,7 @@ function ListingPage({ listing, query }: PageProps) {
         </Animated.ScrollView>
         <ListingTopBar listing={listing} scrollOffset={scrollOffset} topInset={top - bannerInset} />
       </Column>
-      <ListingActions listing={listing} />
+      <ListingActions listing={listing} hasLoadFailed={!query.data && query.isError} />
     </View>
   );
 }
@@ -79,11 +79,12 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   if (listing && getErrorCode(query.error) !== 'not_found') {
     return <ListingPage listing={listing} query={query} />;
   }
+  if (query.isLoading) {
+    return <ListingSkeleton />;
+  }
   return (
     <Screen header={<Header title="Listing" />} background="grouped">
-      <QueryPlaceholder query={query}>
-        <ListingSkeleton />
-      </QueryPlaceholder>
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

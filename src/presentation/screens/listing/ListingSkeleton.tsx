@@ -1,21 +1,25 @@
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Card, RowGroup } from '../../components/Card';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { CardPlaceholder } from '../../components/Placeholders';
+import { ScreenFooter } from '../../components/Screen';
 import {
-  CardPlaceholder,
-  RowPlaceholder,
+  RowGroupPlaceholder,
   Skeleton,
   SkeletonBlock,
+  SkeletonLine,
 } from '../../components/Skeleton';
-import { radii, spacing } from '../../theme';
+import { Column, Row } from '../../components/Stack';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { SUMMARY_OVERLAP } from './PhotoCarousel';
 
 function DetailsPlaceholder() {
   return (
     <>
-      <RowGroup>
-        <RowPlaceholder leading="avatar" />
-      </RowGroup>
+      <RowGroupPlaceholder leading="avatar" />
       <CardPlaceholder />
     </>
   );
@@ -30,25 +34,49 @@ export function ListingDetailsSkeleton() {
   );
 }
 
+/** The whole screen, for a listing without a cached card. */
 export function ListingSkeleton() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
   return (
-    <Skeleton>
-      <SkeletonBlock radius={0} style={styles.photo} />
-      <Card style={styles.summary}>
-        <SkeletonBlock width={96} height={36} radius={radii.pill} />
-        <SkeletonBlock width="70%" height={20} />
-        <SkeletonBlock width="55%" height={12} />
-      </Card>
-      <DetailsPlaceholder />
-    </Skeleton>
+    <View style={styles.screen}>
+      <View style={styles.page}>
+        <Skeleton gap={0}>
+          <SkeletonBlock radius={0} style={styles.photo} />
+          <Column gap="md" style={styles.content}>
+            <Card>
+              <SkeletonBlock width={96} height={36} radius={radii.pill} />
+              <SkeletonLine variant="title" width="70%" />
+              <SkeletonLine variant="small" width="55%" />
+            </Card>
+            <DetailsPlaceholder />
+          </Column>
+        </Skeleton>
+      </View>
+      <View style={[styles.backButton, { top: top + spacing.xs }]}>
+        <IconButton
+          icon="chevron-left"
+          label="Back"
+          variant="floating"
+          onPress={navigation.goBack}
+        />
+      </View>
+      <ScreenFooter>
+        <Row gap="sm">
+          <SkeletonBlock radius={radii.pill} style={styles.button} />
+          <SkeletonBlock radius={radii.pill} style={styles.button} />
+        </Row>
+      </ScreenFooter>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  photo: {
-    height: 366,
-    marginHorizontal: -spacing.gutter,
-    marginBottom: -SUMMARY_OVERLAP - spacing.md,
-  },
-  summary: { gap: spacing.md },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.groupedBackground },
+  page: { flex: 1, overflow: 'hidden' },
+  photo: { aspectRatio: sizes.cardPhotoAspectRatio },
+  content: { marginTop: -SUMMARY_OVERLAP, paddingHorizontal: spacing.gutter },
+  backButton: { position: 'absolute', left: spacing.gutter },
+  button: { flex: 1, height: sizes.button },
+}));

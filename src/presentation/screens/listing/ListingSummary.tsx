@@ -58,7 +58,7 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingTop: spacing.md, boxShadow: shadows.card },
-  priceRow: { columnGap: spacing.sm },
+  priceRow: { gap: spacing.sm },
   price: { paddingHorizontal: spacing.lg, paddingVertical: 6, borderRadius: radii.pill },
   badge: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   attributes: { columnGap: spacing.lg, rowGap: spacing.xs },

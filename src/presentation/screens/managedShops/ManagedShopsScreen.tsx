@@ -13,16 +13,17 @@ import { ScreenFrame } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { RowsSkeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
-import { ActiveShopCard, RequestCard } from './ShopCards';
+import { spacing, useTheme } from '../../theme';
+import { ActiveShopCard, RequestCard, RequestsSkeleton } from './ShopCards';
 
 export function ManagedShopsScreen({ navigation }: ScreenProps<'ManagedShops'>) {
   const [section, setSection] = useState<'requested' | 'active'>('requested');
   const orderCounts = [...(useWaitingOrderCountsQuery().data?.values() ?? [])];
   const orderCount = orderCounts.reduce((sum, count) => sum + count, 0);
+  const orderLabel = useTheme().isLargeText ? orderCount : formatCount(orderCount, 'order');
   const sectionLabels = {
     requested: 'Requests',
-    active: orderCount > 0 ? `Managed · ${formatCount(orderCount, 'order')}` : 'Managed',
+    active: orderCount > 0 ? `Managed · ${orderLabel}` : 'Managed',
   };
   const emptyState =
     section === 'requested' ? (
@@ -30,7 +31,7 @@ export function ManagedShopsScreen({ navigation }: ScreenProps<'ManagedShops'>) 
         icon="check"
         tone="success"
         title="No requests waiting"
-        message="Sellers ask for a managed shop from My shop."
+        message="New requests appear here, oldest first."
         action={{ label: 'See managed shops', onPress: () => setSection('active') }}
       />
     ) : (
@@ -50,7 +51,9 @@ export function ManagedShopsScreen({ navigation }: ScreenProps<'ManagedShops'>) 
         key={section}
         query={useManagedShopsQuery(section)}
         emptyState={emptyState}
-        skeleton={<RowsSkeleton leading="avatar" />}
+        skeleton={
+          section === 'requested' ? <RequestsSkeleton /> : <RowsSkeleton leading="avatar" />
+        }
         renderItem={({ item }) =>
           section === 'requested' ? (
             <RequestCard key={item.id} shop={item} />

@@ -14,13 +14,16 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
+import { ButtonPlaceholder } from '../../components/Placeholders';
 import { ReasonSheet } from '../../components/ReasonSheet';
+import { SeparatedText } from '../../components/SeparatedText';
+import { RowPlaceholder, Skeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 
 const DECLINE_PRESETS = {
   'Team is full': 'Our team is fully booked at the moment. Please ask again in a few weeks.',
@@ -52,9 +55,9 @@ function ShopSummary({ shop, children }: Props & { children?: ReactNode }) {
         {!isLargeText && <Avatar name={shop.name} />}
         <Column flex={1}>
           <Text variant="bodyStrong">{shop.name}</Text>
-          <Text variant="small" color="textMuted">
+          <SeparatedText variant="small" color="textMuted">
             {facts.join(' · ')}
-          </Text>
+          </SeparatedText>
           {children}
         </Column>
         <Icon name="chevron-right" size={18} color="textMuted" />
@@ -135,6 +138,22 @@ function DecisionButtons({ shop }: Props) {
   );
 }
 
+export function RequestsSkeleton() {
+  return (
+    <Skeleton gap={sizes.listGap}>
+      {[0, 1].map(index => (
+        <Card key={index} style={styles.placeholder}>
+          <RowPlaceholder leading="avatar" detailCount={2} />
+          <Row gap="sm">
+            <ButtonPlaceholder flex={1} />
+            <ButtonPlaceholder flex={1} />
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
 export function RequestCard({ shop }: Props) {
   return (
     <Card style={styles.request}>
@@ -156,6 +175,7 @@ export function RequestCard({ shop }: Props) {
 
 const styles = StyleSheet.create({
   status: { marginTop: spacing.xs },
+  placeholder: { paddingTop: 0, gap: 0 },
   request: { gap: spacing.md },
   button: { flexGrow: 1, minWidth: '45%' },
 });

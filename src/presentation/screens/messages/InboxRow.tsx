@@ -5,10 +5,11 @@ import { normalizeLine } from '../../../domain/text';
 import type { Schemas } from '../../../types/api';
 import { Avatar } from '../../components/Avatar';
 import { Photo } from '../../components/Photo';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { createStylesHook, radii, spacing, useTheme } from '../../theme';
+import { createStylesHook, radii, sizes, spacing, useTheme } from '../../theme';
 
 interface Props {
   thread: Schemas['ThreadSummary'];
@@ -73,6 +74,26 @@ export function InboxRow({ thread, onPress }: Props) {
         {isLargeText && timeText}
       </Column>
     </Touchable>
+  );
+}
+
+export function InboxSkeleton() {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  return (
+    <Skeleton gap={sizes.listGap}>
+      {Array.from({ length: 5 }, (_, index) => (
+        <View key={index} style={styles.row}>
+          {!isLargeText && <SkeletonBlock style={styles.photo} />}
+          <Column flex={1}>
+            <SkeletonLine width="40%" />
+            <SkeletonLine variant="small" width="55%" />
+            <SkeletonLine width="85%" />
+            {isLargeText && <SkeletonLine variant="small" width="35%" />}
+          </Column>
+        </View>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -7,7 +7,7 @@ import { LargeHeader } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
 import type { TabScreenProps } from '../../navigation/routes';
-import { InboxRow } from './InboxRow';
+import { InboxRow, InboxSkeleton } from './InboxRow';
 import { VerificationPrompt } from './VerificationPrompt';
 
 export function InboxScreen({ navigation }: TabScreenProps<'Messages'>) {
@@ -17,6 +17,7 @@ export function InboxScreen({ navigation }: TabScreenProps<'Messages'>) {
     <ScreenFrame header={<LargeHeader title="Messages" />} background="grouped">
       <PagedList
         query={query}
+        skeleton={<InboxSkeleton />}
         renderItem={({ item }) => (
           <InboxRow
             thread={item}

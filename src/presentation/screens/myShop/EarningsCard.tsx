@@ -11,7 +11,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { radii, spacing, type TextVariant } from '../../theme';
+import { radii, spacing, type TextVariant, useTheme } from '../../theme';
 
 function formatNextPayout(earnings: Schemas['EarningsResponse']): string {
   if (!earnings.nextPayout) {
@@ -33,7 +33,7 @@ interface FigureProps {
 
 function Figure({ label, value, caption, variant }: FigureProps) {
   return (
-    <Column accessible style={styles.figure}>
+    <Column accessible flex={useTheme().isLargeText ? undefined : 1}>
       <Text variant="small" color="onBrand">
         {label}
       </Text>
@@ -52,7 +52,7 @@ function Figure({ label, value, caption, variant }: FigureProps) {
 export function EarningsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={194} radius={radii.sheet} />
+      <SkeletonBlock height={190} radius={radii.sheet} />
     </Skeleton>
   );
 }
@@ -60,6 +60,7 @@ export function EarningsSkeleton() {
 export function EarningsCard({ shopName }: { shopName: string | null }) {
   const query = useEarningsQuery();
   const formatMoney = useFormatMoney();
+  const Layout = useTheme().isLargeText ? Column : Row;
   const earnings = query.data;
   useRefetchOnFocus(query);
   if (!earnings) {
@@ -82,11 +83,11 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
       <Row>
         <Figure label="Total earnings" value={formatMoney(earnings.totalMinor)} variant="display" />
       </Row>
-      <Row gap="md" align="flex-start" isWrapping>
+      <Layout gap="md" align="stretch">
         <Figure
           label="Pending"
           value={formatMoney(earnings.pendingMinor)}
-          caption={earnings.pendingMinor > 0 ? 'With open orders' : undefined}
+          caption={earnings.pendingMinor > 0 ? 'From open orders' : undefined}
           variant="heading"
         />
         <Figure
@@ -95,13 +96,12 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
           caption={earnings.nextPayout ? formatMoney(earnings.nextPayout.amountMinor) : undefined}
           variant="heading"
         />
-      </Row>
+      </Layout>
     </BrandGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: 18, borderRadius: radii.sheet },
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.sheet },
   name: { flexShrink: 1 },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: 110 },
 });

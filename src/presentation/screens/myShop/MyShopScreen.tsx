@@ -1,9 +1,10 @@
 import { useManagedShopQuery } from '../../../data/queries/managedShops';
 import { useMyShopQuery } from '../../../data/queries/myShop';
+import { formatCount } from '../../../domain/text';
 import { RowGroup } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
-import { ManagingBar } from '../../components/ManagingBar';
+import { ManagingBar, ManagingBarSkeleton } from '../../components/ManagingBar';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
 import { WaitingOrdersPill } from '../../components/WaitingOrdersPill';
@@ -14,7 +15,7 @@ import { ManagementRow } from './ManagementRow';
 import { PayoutPrompt } from './PayoutPrompt';
 import { PriceProposals } from './PriceProposals';
 import { RenameShopButton } from './RenameShopButton';
-import { ManagedShopSkeleton, OwnShopSkeleton } from './ShopSkeletons';
+import { InventorySkeleton, OwnShopSkeleton } from './ShopSkeletons';
 
 type Props = Pick<ScreenProps<'MyShop'>, 'navigation'>;
 
@@ -53,7 +54,8 @@ function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
     <QueryScreen
       query={useManagedShopQuery(shopId)}
       title="Managed shop"
-      skeleton={<ManagedShopSkeleton />}
+      skeleton={<InventorySkeleton />}
+      barSkeleton={<ManagingBarSkeleton />}
     >
       {shop => (
         <ScreenFrame background="grouped" header={<Header title="Managed shop" />}>
@@ -71,8 +73,8 @@ function ManagedShop({ navigation, shopId }: Props & { shopId: string }) {
               {shop.priceProposalCount > 0 && (
                 <ListRow
                   icon="clock"
-                  label="Prices awaiting the seller"
-                  value={String(shop.priceProposalCount)}
+                  label={`${formatCount(shop.priceProposalCount, 'price')} awaiting the seller`}
+                  description="She confirms each one in her own shop."
                 />
               )}
             </RowGroup>

@@ -16,13 +16,19 @@ import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
+import {
+  FieldPlaceholder,
+  NoticePlaceholder,
+  ParagraphPlaceholder,
+} from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { FormSkeleton } from '../../components/Skeleton';
+import { RowGroupPlaceholder, Skeleton, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { useShowToast } from '../../components/Toast';
 import { showFieldErrors } from '../../hooks/formErrors';
+import { spacing } from '../../theme';
 
 // An IBAN or a BIC has letters, so these fields cannot use the number pad.
 const IDENTIFIER_INPUT = {
@@ -78,7 +84,7 @@ function PayoutAccountForm({ lastFour }: { lastFour: string | null }) {
       </Text>
       {lastFour && (
         <RowGroup isOutlined>
-          <ListRow icon="landmark" label="Current account" value={`•••• ${lastFour}`} />
+          <ListRow icon="landmark" label="Saved account" value={`•••• ${lastFour}`} />
         </RowGroup>
       )}
       <FormTextField
@@ -120,13 +126,27 @@ function PayoutAccountForm({ lastFour }: { lastFour: string | null }) {
   );
 }
 
+function PayoutAccountSkeleton() {
+  return (
+    <Skeleton gap={spacing.lg}>
+      <ParagraphPlaceholder lineCount={2} />
+      <RowGroupPlaceholder leading="icon" detailCount={0} isOutlined />
+      <FieldPlaceholder />
+      <FieldPlaceholder />
+      <FieldPlaceholder />
+      <SkeletonLine variant="small" width="85%" />
+      <NoticePlaceholder />
+    </Skeleton>
+  );
+}
+
 export function PayoutAccountScreen() {
   return (
     <QueryScreen
       query={useEarningsQuery()}
       title={TITLE}
       background="plain"
-      skeleton={<FormSkeleton fieldCount={4} />}
+      skeleton={<PayoutAccountSkeleton />}
     >
       {earnings => <PayoutAccountForm lastFour={earnings.payoutAccountLastFour} />}
     </QueryScreen>

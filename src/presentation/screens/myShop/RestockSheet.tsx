@@ -2,19 +2,19 @@ import { useState } from 'react';
 
 import { getErrorCode, getErrorMessage } from '../../../data/api/ApiError';
 import { useIsOnline } from '../../../data/api/connection';
-import { useConfig } from '../../../data/queries/config';
+import { useConfig, useFormatMoney } from '../../../data/queries/config';
 import { useRestockMutation } from '../../../data/queries/selling';
 import type { InventoryItem } from '../../../domain/inventory';
 import { buildPrepDateFields, findPrepDateError, getRelativeDate } from '../../../domain/prepDate';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Field } from '../../components/Field';
+import { ItemRow } from '../../components/ItemRow';
 import { OfflineHint } from '../../components/Offline';
 import { PrepDateField } from '../../components/PrepDateField';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Sheet } from '../../components/Sheet';
 import { SheetFooter } from '../../components/SheetFooter';
-import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 
 interface Props {
@@ -25,6 +25,7 @@ interface Props {
 
 function RestockForm({ item, onClose }: Omit<Props, 'isOpen'>) {
   const showToast = useShowToast();
+  const formatMoney = useFormatMoney();
   const isOnline = useIsOnline();
   const restocking = useRestockMutation(item.id);
   const [chosenQuantity, setChosenQuantity] = useState<number | null>(null);
@@ -58,7 +59,11 @@ function RestockForm({ item, onClose }: Omit<Props, 'isOpen'>) {
 
   return (
     <>
-      <Text color="textMuted">{item.title}</Text>
+      <ItemRow
+        photoUrl={item.thumbnailUrl}
+        title={item.title}
+        subtitle={formatMoney(item.priceMinor)}
+      />
       {isFood && (
         <PrepDateField
           value={prepDate}

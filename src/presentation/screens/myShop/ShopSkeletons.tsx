@@ -1,30 +1,15 @@
-import type { PropsWithChildren } from 'react';
-
-import { RowGroup } from '../../components/Card';
-import {
-  RowGroupSkeleton,
-  RowPlaceholder,
-  Skeleton,
-  SkeletonBlock,
-} from '../../components/Skeleton';
-import { Row } from '../../components/Stack';
-import { radii } from '../../theme';
+import { ChipsPlaceholder } from '../../components/Placeholders';
+import { RowGroupPlaceholder, Skeleton } from '../../components/Skeleton';
 import { EarningsSkeleton } from './EarningsCard';
 
-/** `children`, then the state chips and the listings. */
-function InventorySkeleton({ children }: PropsWithChildren) {
+/** The shop's menu, the state chips and the listings. */
+export function InventorySkeleton() {
   return (
-    <>
-      <Skeleton>
-        {children}
-        <Row gap="sm">
-          {Array.from({ length: 4 }, (_, index) => (
-            <SkeletonBlock key={index} width="22%" height={38} radius={radii.pill} />
-          ))}
-        </Row>
-      </Skeleton>
-      <RowGroupSkeleton rowCount={3} />
-    </>
+    <Skeleton>
+      <RowGroupPlaceholder rowCount={2} leading="icon" detailCount={0} />
+      <ChipsPlaceholder chipCount={3} />
+      <RowGroupPlaceholder rowCount={3} />
+    </Skeleton>
   );
 }
 
@@ -32,23 +17,7 @@ export function OwnShopSkeleton() {
   return (
     <>
       <EarningsSkeleton />
-      <InventorySkeleton>
-        <RowGroup>
-          <RowPlaceholder leading="icon" />
-          <RowPlaceholder leading="icon" />
-        </RowGroup>
-      </InventorySkeleton>
+      <InventorySkeleton />
     </>
-  );
-}
-
-export function ManagedShopSkeleton() {
-  return (
-    <InventorySkeleton>
-      <SkeletonBlock height={34} radius={radii.thumbnail} />
-      <RowGroup>
-        <RowPlaceholder leading="icon" />
-      </RowGroup>
-    </InventorySkeleton>
   );
 }

@@ -9,18 +9,21 @@ import { Card } from '../../components/Card';
 import { ItemRow } from '../../components/ItemRow';
 import { Notice } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
-import { RowPlaceholder, Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { ButtonPlaceholder, NoticePlaceholder } from '../../components/Placeholders';
+import { RowPlaceholder, Skeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { TrackingDetails } from '../../components/TrackingDetails';
-import { radii, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { describeAlert, describeCommand } from './alertDescriptions';
 
 const COMMAND_BUTTONS = {
   mark_delivered: { label: 'Mark delivered', variant: 'secondary' },
-  cancel: { label: 'Cancel and refund', variant: 'dangerSecondary' },
+  cancel: { label: 'Cancel and refund', variant: 'dangerText' },
 } as const;
+
+const COMMAND_ORDER: AlertCommand[] = ['mark_delivered', 'retry', 'cancel'];
 
 /** A retry is named after the call that it repeats. */
 function describeButton(alert: OrderAlert, command: AlertCommand) {
@@ -39,9 +42,11 @@ export function AlertsSkeleton() {
     <Skeleton>
       {[0, 1].map(index => (
         <Card key={index} style={styles.card}>
-          <RowPlaceholder />
-          <SkeletonBlock height={96} radius={radii.photo} />
-          <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} style={styles.buttons} />
+          <View style={styles.item}>
+            <RowPlaceholder detailCount={2} />
+          </View>
+          <NoticePlaceholder />
+          <ButtonPlaceholder />
         </Card>
       ))}
     </Skeleton>
@@ -52,27 +57,30 @@ export function AlertCard({ alert, onRequest }: Props) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isInTransit = alert.state === 'accepted' || alert.state === 'picked_up';
-  const commands = alert.allowedActions.filter(action => action !== 'review_claim');
+  const isRefused = alert.type === 'refund_failed' || alert.type === 'payout_failed';
+  const commands = COMMAND_ORDER.filter(command => alert.allowedActions.includes(command));
   const claimId = alert.allowedActions.includes('review_claim') ? alert.claimId : null;
   return (
     <Card style={styles.card}>
-      <ItemRow
-        photoUrl={alert.thumbnailUrl}
-        title={alert.title}
-        subtitle={`Order ${alert.referenceCode}\n${alert.shopName} to ${alert.buyerName}`}
-        status={<StatusPill label={formatAge(alert.openedAt)} tone="neutral" icon="clock" />}
-      />
+      <View style={styles.item}>
+        <ItemRow
+          photoUrl={alert.thumbnailUrl}
+          title={alert.title}
+          subtitle={`Order ${alert.referenceCode}\n${alert.shopName} to ${alert.buyerName}`}
+          status={<StatusPill label={formatAge(alert.openedAt)} tone="neutral" icon="clock" />}
+        />
+      </View>
       {/* Offline, the buttons are disabled and a keyboard would have nothing to scroll to. */}
       <View accessible tabIndex={0}>
-        <Notice tone="warning" {...describeAlert(alert)}>
-          {alert.reason && <Text variant="label">The payment provider said: {alert.reason}</Text>}
+        <Notice tone={isRefused ? 'danger' : 'warning'} {...describeAlert(alert)}>
+          {alert.reason && <Text variant="small">The payment provider said: “{alert.reason}”</Text>}
         </Notice>
       </View>
       {isInTransit && alert.trackingNo && alert.pickupWindow && (
         <TrackingDetails trackingNo={alert.trackingNo} pickupWindow={alert.pickupWindow} />
       )}
       {commands.length > 0 && <OfflineHint />}
-      <Row gap="sm" isWrapping style={styles.buttons}>
+      <Row gap="sm" isWrapping>
         {commands.map(command => (
           <Button
             key={command}
@@ -81,7 +89,7 @@ export function AlertCard({ alert, onRequest }: Props) {
             size="compact"
             isDisabled={!isOnline}
             onPress={() => onRequest(command)}
-            style={styles.button}
+            style={[styles.button, command === 'cancel' && styles.cancelButton]}
           />
         ))}
         {claimId && (
@@ -98,7 +106,9 @@ export function AlertCard({ alert, onRequest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
-  buttons: { marginTop: spacing.xs },
+  card: { gap: spacing.md },
+  // Cancels the row's own padding.
+  item: { marginVertical: -spacing.md },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cancelButton: { minWidth: '100%' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listPageItems, type PagedQuery } from '../../../data/queries/pagination';
 import type { OrderSummary } from '../../../domain/orders';
 import { PagedList } from '../../components/PagedList';
+import { RowsSkeleton, SkeletonLine } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { OrderCard } from './OrderCard';
@@ -29,6 +30,14 @@ export function OrderList({ query, emptyState }: Props) {
       <PagedList
         query={query}
         emptyState={emptyState}
+        skeleton={
+          <>
+            <View style={styles.sectionTitle}>
+              <SkeletonLine variant="label" width={80} />
+            </View>
+            <RowsSkeleton />
+          </>
+        }
         renderItem={({ item: order, index }) => (
           <>
             {order.section !== orders[index - 1]?.section && (

@@ -73,9 +73,16 @@ function SellerAmounts({ order }: Props) {
 }
 
 export function AmountsSection({ order }: Props) {
+  const formatMoney = useFormatMoney();
   return (
     <Card>
       {order.role === 'buyer' ? <BuyerAmounts {...order} /> : <SellerAmounts order={order} />}
+      {order.role === 'buyer' && order.refund && (
+        <DetailRow
+          label={order.refund.status === 'sent' ? 'Refunded' : 'Being refunded'}
+          value={formatMoney(order.refund.amountMinor)}
+        />
+      )}
       {order.paymentMethodLabel && <DetailRow label="Paid with" value={order.paymentMethodLabel} />}
     </Card>
   );

@@ -11,7 +11,7 @@ const STATE_TONES: Record<OrderState, Tone> = {
   completed: 'success',
   cancelled: 'neutral',
   refunded: 'neutral',
-  disputed: 'danger',
+  disputed: 'warning',
 };
 
 export function OrderStatePill({ state }: { state: OrderState }) {

@@ -1,11 +1,6 @@
 import { formatDay } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
-import {
-  formatDeadline,
-  formatPickupWindow,
-  type Order,
-  type OrderSummary,
-} from '../../../domain/orders';
+import { formatDeadline, type Order, type OrderSummary } from '../../../domain/orders';
 import type { Schemas } from '../../../types/api';
 
 const PAYOUT_PHRASES = { scheduled: 'payout scheduled', sent: 'paid out', failed: 'payout failed' };
@@ -56,7 +51,7 @@ function getSaleSubtitle(order: OrderSummary): string {
     return `${net} ${PAYOUT_PHRASES[order.payout.status]}`;
   }
   if (order.state === 'accepted' && order.pickupWindow) {
-    return `Pickup: ${formatPickupWindow(order.pickupWindow)}`;
+    return `Pickup: ${formatDay(order.pickupWindow.split('/')[0])}`;
   }
   switch (order.state) {
     case 'disputed':

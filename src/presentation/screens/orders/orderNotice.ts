@@ -1,4 +1,4 @@
-import { formatDayAndTime } from '../../../domain/dates';
+import { formatDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { formatDeadline, type Order } from '../../../domain/orders';
 import type { Schemas } from '../../../types/api';
@@ -76,8 +76,8 @@ function getBuyerNotice(order: Order, now: Date): NoticeProps {
       );
     case 'disputed':
       return createNotice(
-        'warning',
-        'shield-alert',
+        'primary',
+        'shield-ellipsis',
         'We’re reviewing your claim',
         'Your money stays on hold until we decide. We’ll email you the result.',
       );
@@ -109,7 +109,7 @@ function getBuyerNotice(order: Order, now: Date): NoticeProps {
 
 function getPayoutNotice(payout: Schemas['OrderPayout'], amount: string, now: Date): NoticeProps {
   if (payout.sentAt) {
-    const message = `${formatDayAndTime(payout.sentAt)}. We sent it to the payout account.`;
+    const message = `We sent it to the payout account on ${formatDate(payout.sentAt)}.`;
     return createNotice('success', 'banknote', `${amount} paid out`, message);
   }
   if (payout.status === 'failed') {

@@ -73,7 +73,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             isDisabled={currentIndex === 0}
             onPress={() => showPhoto(currentIndex - 1)}
           />
-          <StatusPill tone="overlay" label={`${currentIndex + 1} of ${urls.length}`} />
+          <StatusPill tone="overlay" label={`${currentIndex + 1} / ${urls.length}`} />
           <IconButton
             icon="chevron-right"
             label="Next photo"

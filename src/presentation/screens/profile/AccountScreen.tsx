@@ -12,6 +12,7 @@ import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { SectionPlaceholder } from '../../components/SectionPlaceholder';
 import { Column, Row } from '../../components/Stack';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -42,16 +43,17 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
+  const refetchAll = () => Promise.all(queries.map(query => query.refetch()));
+  const failedQuery = queries.find(
+    query => query.data === undefined && (query.isError || query.isPaused),
+  );
   const TileLayout = useTheme().isLargeText ? Column : Row;
   useRefetchOnFocus(meQuery);
   useRefetchOnFocus(shopQuery);
   useRefetchOnFocus(savedCountQuery);
 
   return (
-    <Screen
-      background="grouped"
-      onRefresh={() => Promise.all(queries.map(query => query.refetch()))}
-    >
+    <Screen background="grouped" onRefresh={refetchAll}>
       <AccountHeader />
       <TileLayout gap="md" align="stretch">
         <ShortcutTile
@@ -71,6 +73,9 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('Saved')}
         />
       </TileLayout>
+      {failedQuery && (
+        <SectionPlaceholder query={{ ...failedQuery, refetch: refetchAll }} subject="your totals" />
+      )}
       {role === 'staff' && <StaffAreaRow />}
       <RowGroup>
         <ListRow

@@ -14,9 +14,10 @@ import { Header } from '../../components/Header';
 import { ItemRow } from '../../components/ItemRow';
 import { ListRow } from '../../components/ListRow';
 import { OfflineHint } from '../../components/Offline';
+import { HeroPlaceholder } from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { StatusSkeleton } from '../../components/Skeleton';
+import { RowGroupPlaceholder, Skeleton } from '../../components/Skeleton';
 import { StatusHero } from '../../components/StatusHero';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
@@ -76,6 +77,15 @@ function DeletionSummary() {
   );
 }
 
+function DeletionSkeleton() {
+  return (
+    <Skeleton>
+      <HeroPlaceholder />
+      <RowGroupPlaceholder rowCount={3} leading="icon" detailCount={2} />
+    </Skeleton>
+  );
+}
+
 export function DeleteAccountScreen() {
   const query = useDeletionBlockersQuery();
   const deletion = useDeleteAccountMutation();
@@ -96,7 +106,7 @@ export function DeleteAccountScreen() {
     <>
       {isBlocked ? (
         <Text variant="small" color="textMuted" align="center">
-          Available once everything above is finished.
+          Available once these are finished.
         </Text>
       ) : (
         <OfflineHint />
@@ -114,7 +124,7 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <QueryScreen query={query} title={TITLE} skeleton={<StatusSkeleton />}>
+    <QueryScreen query={query} title={TITLE} skeleton={<DeletionSkeleton />}>
       {blockers => (
         <Screen
           header={<Header title={TITLE} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SkeletonLine } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -36,7 +36,7 @@ export function ShortcutTile<Data>({
           <Text variant="heading">{label}</Text>
           {query.isLoading ? (
             <View role="progressbar" aria-label="Loading">
-              <SkeletonBlock width={56} height={12} style={styles.placeholder} />
+              <SkeletonLine variant="small" width={56} />
             </View>
           ) : (
             <Text variant="small" color="textMuted">
@@ -52,5 +52,4 @@ export function ShortcutTile<Data>({
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   card: { flexGrow: 1 },
-  placeholder: { marginVertical: 3 },
 });

@@ -30,7 +30,7 @@ function BlockRow({ block }: { block: Schemas['BlockResponse'] }) {
         {!isLargeText && unblockButton}
       </Row>
       {isLargeText && unblockButton}
-      <OfflineHint />
+      <OfflineHint align={isLargeText ? 'center' : 'right'} />
     </Card>
   );
 }

@@ -27,8 +27,12 @@ function NothingFound({ hasFilters, onClear }: { hasFilters: boolean; onClear():
     <EmptyState
       icon="search-x"
       title="Nothing found"
-      message={hasFilters ? 'Try fewer filters or other words.' : 'Try fewer or other words.'}
-      action={{ label: hasFilters ? 'Clear filters' : 'Start a new search', onPress: onClear }}
+      message={
+        hasFilters
+          ? 'Try fewer filters or other words.'
+          : 'Check the spelling, or clear this search to see everything.'
+      }
+      action={{ label: 'Clear filters', onPress: onClear }}
     />
   );
 }
@@ -59,7 +63,7 @@ export function ListingSearchScreen({ navigation, route }: ScreenProps<'Search'>
   const clearFilters = () => (hasFilters ? setFilters({}) : submitText(''));
 
   const header = (
-    <Column gap="xs" style={styles.header}>
+    <Column gap="sm" style={styles.header}>
       <Row style={styles.searchRow}>
         <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
         <View style={styles.field}>
@@ -131,7 +135,7 @@ export function ListingSearchScreen({ navigation, route }: ScreenProps<'Search'>
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   searchRow: { gap: spacing.xs, marginHorizontal: -spacing.sm },
   field: { flex: 1 },
 });

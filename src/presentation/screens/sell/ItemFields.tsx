@@ -57,6 +57,10 @@ function FoodDateField({ form: { control } }: FieldsProps) {
 
 function ConditionField({ form: { control } }: FieldsProps) {
   const { field, fieldState } = useController({ control, name: 'condition' });
+  // Choosing Food sets the condition, and food is never pre-loved.
+  if (useWatch({ control, name: 'category' }) === 'food' && field.value === 'new') {
+    return null;
+  }
   return (
     <Field label="Condition" error={fieldState.error?.message}>
       <SegmentedControl
@@ -86,6 +90,7 @@ export function ItemFields({ form }: FieldsProps) {
         label="Title"
         placeholder="Name your item"
         autoComplete="off"
+        isWrapping
         enterKeyHint="done"
       />
       <CategoryField form={form} />

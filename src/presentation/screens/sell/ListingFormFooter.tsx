@@ -58,18 +58,20 @@ export function ListingFormFooter({ mode, draftKey, error, isBusy, onSubmit, ...
         error={error}
         title={mode === 'create' ? 'Not published. Your draft is saved.' : 'Not saved yet'}
       />
-      <Row justify="space-between" isWrapping style={styles.summary}>
-        <FeePreview {...props} />
-        {hasDraft && mode === 'create' && !isLargeText && (
-          <Row gap="xs">
-            <Icon name="check" size={14} color="textMuted" />
-            <Text variant="small" color="textMuted">
-              Draft saved
-            </Text>
-          </Row>
-        )}
-      </Row>
-      <OfflineHint />
+      {(isOnline || !isLargeText) && (
+        <Row justify="space-between" isWrapping style={styles.summary}>
+          <FeePreview {...props} />
+          {hasDraft && mode === 'create' && !isLargeText && (
+            <Row gap="xs">
+              <Icon name="check" size={14} color="textMuted" />
+              <Text variant="small" color="textMuted">
+                Draft saved
+              </Text>
+            </Row>
+          )}
+        </Row>
+      )}
+      <OfflineHint align={isLargeText ? 'center' : 'left'} />
       <Button
         label={mode === 'create' ? createLabel : 'Save changes'}
         isBusy={isBusy}

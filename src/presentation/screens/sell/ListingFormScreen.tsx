@@ -5,20 +5,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { FormSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
 import { EditListing } from './EditListing';
+import { ListingFormSkeleton } from './ListingFormSkeleton';
 import { NewListing } from './NewListing';
 
 const LOADING_PROPS = {
   leading: 'close',
   background: 'plain',
-  skeleton: (
-    <FormSkeleton fieldCount={4}>
-      <SkeletonBlock height={104} radius={radii.photo} />
-    </FormSkeleton>
-  ),
+  skeleton: <ListingFormSkeleton />,
 } as const;
 
 function ManagedListingForm({

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useConfig } from '../../../data/queries/config';
 import { getCurrencySymbol } from '../../../domain/money';
+import { groupPriceDigits } from '../../../domain/price';
 import { Field } from '../../components/Field';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Text } from '../../components/Text';
-import { FormTextField } from '../../components/TextField';
+import { TextField } from '../../components/TextField';
 import { createStylesHook, spacing } from '../../theme';
 import type { FieldsProps } from './useListingForm';
 
@@ -16,27 +18,43 @@ interface Props extends FieldsProps {
   isManaging: boolean;
 }
 
-export function PriceFields({ form: { control }, minQuantity, isManaging }: Props) {
+/** Its digits are grouped only while it is not being edited. */
+function PriceField({ form: { control }, isManaging }: Omit<Props, 'minQuantity'>) {
+  const { field, fieldState } = useController({ control, name: 'price' });
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <TextField
+      ref={field.ref}
+      label="Price"
+      value={isEditing ? field.value : groupPriceDigits(field.value)}
+      onChangeText={field.onChange}
+      onFocus={() => setIsEditing(true)}
+      onBlur={() => {
+        setIsEditing(false);
+        field.onBlur();
+      }}
+      error={fieldState.error?.message}
+      hint={isManaging ? 'The seller confirms it first.' : undefined}
+      placeholder="0.00"
+      inputMode="decimal"
+      autoComplete="off"
+      leading={
+        <Text variant="input" color="textMuted">
+          {getCurrencySymbol(useConfig().currency)}
+        </Text>
+      }
+      style={useStyles().price}
+    />
+  );
+}
+
+export function PriceFields({ form, minQuantity, isManaging }: Props) {
   const styles = useStyles();
-  const { currency, limits } = useConfig();
-  const { field, fieldState } = useController({ control, name: 'quantity' });
+  const { limits } = useConfig();
+  const { field, fieldState } = useController({ control: form.control, name: 'quantity' });
   return (
     <View style={styles.fields}>
-      <FormTextField
-        control={control}
-        name="price"
-        label="Price"
-        hint={isManaging ? 'The seller confirms it first.' : undefined}
-        placeholder="0.00"
-        inputMode="decimal"
-        autoComplete="off"
-        leading={
-          <Text variant="input" color="textMuted">
-            {getCurrencySymbol(currency)}
-          </Text>
-        }
-        style={styles.price}
-      />
+      <PriceField form={form} isManaging={isManaging} />
       <Field label="Quantity" error={fieldState.error?.message} style={styles.quantity}>
         <QuantityStepper
           isEditable
@@ -51,7 +69,10 @@ export function PriceFields({ form: { control }, minQuantity, isManaging }: Prop
 }
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
-  fields: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.md },
+  fields: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    gap: isLargeText ? spacing.lg : spacing.md,
+  },
   price: isLargeText ? {} : { flex: 1 },
   quantity: isLargeText ? {} : { width: 144 },
 }));

@@ -1,32 +1,30 @@
 import { useListings, usePublicShopQuery } from '../../../data/queries/listings';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { ListingGrid, TileSkeleton, useColumnCount } from '../../components/listings/ListingGrid';
+import { GridSkeleton, ListingGrid } from '../../components/listings/ListingGrid';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ScreenFrame } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { ShopSummary } from './ShopSummary';
 
 function ShopSkeleton() {
-  const columnCount = useColumnCount();
   return (
-    <Skeleton>
-      <Row gap="lg">
-        <SkeletonBlock width={72} height={72} radius={radii.pill} />
-        <SkeletonBlock width="50%" height={20} />
-      </Row>
-      <SkeletonBlock height={62} radius={radii.card} />
-      <Row gap="md">
-        {Array.from({ length: columnCount }, (_, index) => (
-          <Column key={index} flex={1}>
-            <TileSkeleton />
+    <>
+      <Skeleton gap={spacing.lg}>
+        <Row gap="lg">
+          <SkeletonBlock width={72} height={72} radius={radii.pill} />
+          <Column flex={1} gap="xs">
+            <SkeletonLine variant="title" width="65%" />
+            <SkeletonBlock width={136} height={24} radius={radii.pill} />
           </Column>
-        ))}
-      </Row>
-    </Skeleton>
+        </Row>
+        <SkeletonBlock height={62} radius={radii.card} />
+      </Skeleton>
+      <GridSkeleton isInset />
+    </>
   );
 }
 

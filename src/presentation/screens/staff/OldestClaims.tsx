@@ -28,7 +28,7 @@ export function OldestClaims({ openCount }: { openCount: number }) {
     if (!query.data) {
       return (
         <SectionPlaceholder query={query} subject="the claims">
-          <RowGroupSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} />
+          <RowGroupSkeleton rowCount={Math.min(openCount, CLAIM_COUNT) || 1} detailCount={2} />
         </SectionPlaceholder>
       );
     }

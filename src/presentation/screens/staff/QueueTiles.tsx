@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../../types/api';
-import { RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
-import { RowPlaceholder, Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import {
+  RowGroupPlaceholder,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonLine,
+} from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
-const TILE_HEIGHT = 102;
 const TILES = [
   { queue: 'claims', label: 'Claims', icon: 'shield-alert', tone: 'danger', route: 'ClaimQueue' },
   {
@@ -54,25 +58,35 @@ export function QueueTiles({ counts }: { counts: Schemas['StaffQueueCounts'] }) 
   );
 }
 
-export function QueueTilesSkeleton() {
+export function StaffHomeSkeleton() {
   const styles = useStyles();
   return (
     <Skeleton>
       <Row isWrapping style={styles.grid}>
         {TILES.map(({ queue }) => (
-          <SkeletonBlock key={queue} height={TILE_HEIGHT} radius={radii.card} style={styles.cell} />
+          <View key={queue} style={[styles.cell, styles.tile]}>
+            <SkeletonBlock width={44} height={44} radius={radii.pill} />
+            <SkeletonLine width="60%" />
+          </View>
         ))}
       </Row>
-      <RowGroup>
-        <RowPlaceholder leading="icon" />
-        <RowPlaceholder leading="icon" />
-      </RowGroup>
+      <RowGroupPlaceholder rowCount={2} leading="icon" detailCount={0} />
+      <View style={styles.heading}>
+        <SkeletonLine variant="heading" width="35%" />
+      </View>
+      <RowGroupPlaceholder rowCount={3} detailCount={2} />
     </Skeleton>
   );
 }
 
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
-  grid: { gap: 10 },
+  grid: { gap: sizes.listGap },
+  heading: { marginTop: spacing.sm },
   cell: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '40%' },
-  tile: { gap: spacing.sm, padding: 14, borderRadius: radii.card, backgroundColor: colors.card },
+  tile: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
 }));

@@ -7,6 +7,7 @@ import { Header } from '../../components/Header';
 import { ItemRow } from '../../components/ItemRow';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFrame } from '../../components/Screen';
+import { RowsSkeleton } from '../../components/Skeleton';
 import { StatusPill } from '../../components/StatusPill';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,6 +16,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>) {
     <ScreenFrame header={<Header title="Reports" />} background="grouped">
       <PagedList
         query={useReportQueueQuery()}
+        skeleton={<RowsSkeleton detailCount={2} />}
         renderItem={({ item: report }) => {
           const isListing = report.subjectType === 'listing';
           return (

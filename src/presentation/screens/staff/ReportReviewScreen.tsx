@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
 import { useFormatMoney } from '../../../data/queries/config';
 import { useReportQuery } from '../../../data/queries/reports';
 import { useReportTranscriptQuery } from '../../../data/queries/staff';
 import { formatDayAndTime } from '../../../domain/dates';
+import { formatConditionAndSize } from '../../../domain/orders';
 import { type Report, REPORT_REASON_LABELS } from '../../../domain/reports';
 import { Card, RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -10,12 +14,16 @@ import { ItemRow } from '../../components/ItemRow';
 import { Transcript } from '../../components/messages/Transcript';
 import { Notice } from '../../components/Notice';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { CardPlaceholder } from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { CardPlaceholder, RowPlaceholder, Skeleton } from '../../components/Skeleton';
+import { SeparatedText } from '../../components/SeparatedText';
+import { RowGroupPlaceholder, Skeleton } from '../../components/Skeleton';
+import { Column } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { ReportActions } from './ReportActions';
 
 const OUTCOME_TITLES: Record<Exclude<Report['status'], 'open'>, string> = {
@@ -40,12 +48,39 @@ function ReportNotice({ report }: { report: Report }) {
 
 function ConversationCard({ reportId }: { reportId: string }) {
   return (
-    <Card title="Their conversation">
+    <Card title="Their conversation" style={styles.conversation}>
       <Transcript query={useReportTranscriptQuery(reportId)} />
       <Text variant="small" color="textMuted" align="center">
         Reading a conversation is recorded.
       </Text>
     </Card>
+  );
+}
+
+/** The listing that was reported or discussed. A reported one also shows its content. */
+function ListingCard({ report: { listing, subjectType } }: { report: Report }) {
+  const navigation = useNavigation();
+  const formatMoney = useFormatMoney();
+  return (
+    <RowGroup>
+      <ItemRow
+        photoUrl={listing.thumbnailUrl}
+        title={listing.title}
+        subtitle={`${formatMoney(listing.priceMinor)} · ${listing.shopName}`}
+        status={listing.state === 'removed' && <StatusPill label="Removed" tone="danger" />}
+        hasChevron
+        onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+      />
+      {subjectType === 'listing' && (
+        <Column gap="sm" style={styles.listingContent}>
+          <SeparatedText variant="label">{formatConditionAndSize(listing)}</SeparatedText>
+          <Text selectable color={listing.description ? 'text' : 'textMuted'}>
+            {listing.description || 'No description.'}
+          </Text>
+          <PhotoStrip urls={listing.photoUrls} label="Listing photo" />
+        </Column>
+      )}
+    </RowGroup>
   );
 }
 
@@ -75,10 +110,8 @@ function ReportSkeleton() {
   return (
     <Skeleton>
       <CardPlaceholder />
-      <RowGroup>
-        <RowPlaceholder />
-      </RowGroup>
-      <CardPlaceholder />
+      <RowGroupPlaceholder />
+      <CardPlaceholder lineCount={8} />
       <CardPlaceholder />
     </Skeleton>
   );
@@ -86,10 +119,9 @@ function ReportSkeleton() {
 
 export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportReview'>) {
   const query = useReportQuery(route.params.reportId);
-  const formatMoney = useFormatMoney();
 
   function renderReport(report: Report) {
-    const { listing, reporterName } = report;
+    const { reporterName } = report;
     const isListing = report.subjectType === 'listing';
     const isDecidable = report.allowedActions.length > 0;
     const reportedAt = formatDayAndTime(report.createdAt);
@@ -105,23 +137,7 @@ export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportRev
           <Text variant="heading">{REPORT_REASON_LABELS[report.reason]}</Text>
           {report.details ? <Text selectable>{report.details}</Text> : null}
         </Card>
-        <RowGroup>
-          <ItemRow
-            photoUrl={listing.thumbnailUrl}
-            title={listing.title}
-            subtitle={`${formatMoney(listing.priceMinor)} · ${listing.shopName}`}
-            status={listing.state === 'removed' && <StatusPill label="Removed" tone="danger" />}
-            onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-          />
-        </RowGroup>
-        {isListing && (
-          <Card title="The listing">
-            <PhotoStrip urls={listing.photoUrls} label="Listing photo" size={96} />
-            <Text selectable color={listing.description ? 'text' : 'textMuted'}>
-              {listing.description || 'No description.'}
-            </Text>
-          </Card>
-        )}
+        <ListingCard report={report} />
         {!isListing && isDecidable && <ConversationCard reportId={report.id} />}
         <MemberCard report={report} />
       </Screen>
@@ -134,3 +150,8 @@ export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportRev
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  conversation: { gap: spacing.lg },
+  listingContent: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+});

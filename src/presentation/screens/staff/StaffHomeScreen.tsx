@@ -9,12 +9,12 @@ import { Screen } from '../../components/Screen';
 import { StatusPill } from '../../components/StatusPill';
 import type { ScreenProps } from '../../navigation/routes';
 import { OldestClaims } from './OldestClaims';
-import { QueueTiles, QueueTilesSkeleton } from './QueueTiles';
+import { QueueTiles, StaffHomeSkeleton } from './QueueTiles';
 
 export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
   const query = useStaffQueuesQuery({ isPolling: useIsFocused() });
   return (
-    <QueryScreen query={query} title="Staff" skeleton={<QueueTilesSkeleton />}>
+    <QueryScreen query={query} title="Staff" skeleton={<StaffHomeSkeleton />}>
       {counts => (
         <Screen header={<Header title="Staff" />} background="grouped" onRefresh={query.refetch}>
           <QueueTiles counts={counts} />
@@ -24,7 +24,10 @@ export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
               label="Order alerts"
               trailing={
                 counts.orderAlerts > 0 && (
-                  <StatusPill label={counts.orderAlerts.toLocaleString()} tone="warning" />
+                  <StatusPill
+                    label={`${counts.orderAlerts.toLocaleString()} open`}
+                    tone="warning"
+                  />
                 )
               }
               onPress={() => navigation.navigate('OrderAlerts')}

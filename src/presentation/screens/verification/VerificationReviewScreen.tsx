@@ -16,12 +16,14 @@ import { OfflineHint } from '../../components/Offline';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { Screen } from '../../components/Screen';
-import { ComparisonSkeleton } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
+import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { ApplicantDetails } from './ApplicantDetails';
+import { ApplicantSkeleton } from './ApplicantSkeleton';
 
 const TITLE = 'Review member';
 // The next request opens under the same button, which a double tap must not approve unseen.
@@ -96,7 +98,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
     <>
       <ErrorNotice error={isRejecting ? null : decision.error} />
       <OfflineHint />
-      <Row gap="md">
+      <Row gap="sm">
         <Button
           label="Reject"
           variant="secondary"
@@ -115,14 +117,15 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
     </>
   );
   const skipButton = request.nextRequestId && (
-    <Button
-      label="Skip"
-      accessibilityLabel="Skip to the next request"
-      variant="text"
-      size="compact"
-      style={styles.skipButton}
+    <Touchable
+      aria-label="Skip to the next request"
       onPress={openNextRequest}
-    />
+      style={styles.skipButton}
+    >
+      <Text variant="headerAction" color="primary">
+        Skip
+      </Text>
+    </Touchable>
   );
 
   return (
@@ -165,7 +168,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
 export function VerificationReviewScreen({ navigation, route }: ScreenProps<'VerificationReview'>) {
   const query = useVerificationRequestQuery(route.params.requestId);
   return (
-    <QueryScreen query={query} title={TITLE} skeleton={<ComparisonSkeleton />}>
+    <QueryScreen query={query} title={TITLE} skeleton={<ApplicantSkeleton />}>
       {request => (
         <RequestReview
           key={request.id}
@@ -182,5 +185,5 @@ export function VerificationReviewScreen({ navigation, route }: ScreenProps<'Ver
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  skipButton: { paddingHorizontal: spacing.sm },
+  skipButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
