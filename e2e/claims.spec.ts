@@ -17,8 +17,21 @@ async function expectFilledClaimForm(page) {
 
 async function expectClaimSent(page) {
   await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByRole('button', { name: 'Yes, send it' }).click();
   await expect(page.getByRole('button', { name: 'Your photo 2 of 2' })).toBeVisible();
 }
+
+test('Keep editing returns to the report without sending it', async ({ api, openApp }) => {
+  const page = await openClaimForm(api, openApp);
+  await fillClaimForm(page);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('dialog')).toContainText('you get $55.00 back');
+
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectFilledClaimForm(page);
+});
 
 test('an empty report shows an error beside each field', async ({ api, openApp }) => {
   const page = await openClaimForm(api, openApp);
@@ -55,6 +68,7 @@ test('the draft survives a failed upload', async ({ api, openApp }) => {
   await fillClaimForm(page);
 
   await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByRole('button', { name: 'Yes, send it' }).click();
 
   await expect(page.getByText('Not sent. Your draft is saved.')).toBeVisible();
   await expectFilledClaimForm(page);
@@ -93,6 +107,7 @@ test('the seller replies once, from a restored draft', async ({ api, openApp }) 
   await restartApp(page);
   await replyButton.click();
   await page.getByRole('button', { name: 'Send reply' }).click();
+  await page.getByRole('button', { name: 'Yes, send it' }).click();
 
   await expect(page.getByText('You replied')).toBeVisible();
   await expect(replyButton).toBeHidden();

@@ -10,6 +10,7 @@ test('Acceptance check 8: a claim for damage is refunded in full', async ({ api,
   await buyerPage.getByRole('button', { name: 'Report a problem' }).click();
   await fillClaimForm(buyerPage);
   await buyerPage.getByRole('button', { name: 'Send report' }).click();
+  await buyerPage.getByRole('button', { name: 'Yes, send it' }).click();
   await expect(
     buyerPage.getByRole('heading', { name: 'We’re reviewing your claim' }),
   ).toBeVisible();

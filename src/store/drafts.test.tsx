@@ -56,6 +56,7 @@ describe('a version 1 draft', () => {
     );
 
     await pressControl('Send report');
+    await pressControl('Yes, send it');
 
     expect(findRequest('POST /claims').body).toEqual({
       orderId: 'order-1',
@@ -73,6 +74,7 @@ describe('a version 1 draft', () => {
     );
 
     await pressControl('Send reply');
+    await pressControl('Yes, send it');
 
     expect(findRequest('POST /claims/claim-1/reply').body).toEqual({
       text: 'It was whole when I packed it.',

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { useCreateClaimMutation } from '../../../data/queries/claims';
 import { useConfig, useFormatMoney } from '../../../data/queries/config';
@@ -9,6 +10,7 @@ import type { Claim } from '../../../domain/claims';
 import { createIdempotencyKey } from '../../../domain/idempotency';
 import type { Order } from '../../../domain/orders';
 import { REASON_WORDING } from '../../components/claims/reasons';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DetailRow } from '../../components/DetailRow';
 import { Field } from '../../components/Field';
 import { ItemRow } from '../../components/ItemRow';
@@ -18,7 +20,7 @@ import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { DraftHeader } from './DraftHeader';
 import { SubmitFooter } from './SubmitFooter';
 import { useStatementForm } from './useStatementForm';
@@ -38,7 +40,7 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
   const { isLargeText } = useTheme();
   const [idempotencyKey] = useState(createIdempotencyKey);
   const { mutateAsync: sendStatement } = useCreateClaimMutation(order.id, idempotencyKey);
-  const { form, submission } = useStatementForm({
+  const { form, submission, confirmation } = useStatementForm({
     draftKey,
     emptyValues: EMPTY_CLAIM,
     resolver: zodResolver(createClaimSchema(limits)),
@@ -62,11 +64,13 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         </SubmitFooter>
       }
     >
-      <ItemRow
-        photoUrl={order.thumbnailUrl}
-        title={order.title}
-        subtitle={`Order ${order.referenceCode}`}
-      />
+      <View style={styles.item}>
+        <ItemRow
+          photoUrl={order.thumbnailUrl}
+          title={order.title}
+          subtitle={`Order ${order.referenceCode}`}
+        />
+      </View>
       <Field error={reason.fieldState.error?.message}>
         <Text variant="heading" role="heading">
           What’s wrong?
@@ -102,6 +106,17 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         maxCount={limits.maxClaimPhotoCount}
       />
       {isLargeText && refundRow}
+      <ConfirmSheet
+        {...confirmation}
+        icon="shield-check"
+        title="Send your report?"
+        message={`You can report “${order.title}” once. If we approve it, you get ${formatMoney(order.totalMinor)} back.`}
+        confirmLabel="Yes, send it"
+        cancelLabel="Keep editing"
+      />
     </Screen>
   );
 }
+
+// Reduces the row's own padding.
+const styles = StyleSheet.create({ item: { marginVertical: -spacing.sm } });

@@ -24,7 +24,9 @@ function StatementFieldsPlaceholder() {
 export function ClaimFormSkeleton() {
   return (
     <Skeleton gap={spacing.lg}>
-      <RowPlaceholder />
+      <Column style={{ marginVertical: -spacing.sm }}>
+        <RowPlaceholder />
+      </Column>
       <Column gap="sm">
         <SkeletonLine variant="heading" width="40%" />
         {Array.from({ length: 3 }, (_, index) => (

@@ -11,6 +11,7 @@ import {
 import type { Claim } from '../../../domain/claims';
 import { REASON_WORDING } from '../../components/claims/reasons';
 import { StatementCard } from '../../components/claims/StatementCard';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormPhotosField } from '../../components/photos/FormPhotosField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -34,7 +35,7 @@ interface FormProps {
 function ReplyForm({ claim, draftKey, onSent }: FormProps) {
   const { limits } = useConfig();
   const { mutateAsync: sendStatement } = useReplyToClaimMutation(claim.id);
-  const { form, submission } = useStatementForm({
+  const { form, submission, confirmation } = useStatementForm({
     draftKey,
     emptyValues: EMPTY_REPLY,
     resolver: zodResolver(createReplySchema(limits)),
@@ -72,6 +73,14 @@ function ReplyForm({ claim, draftKey, onSent }: FormProps) {
         subject="the item"
         hint="Photos from before pickup help most: the item, and how you packed it."
         maxCount={limits.maxClaimPhotoCount}
+      />
+      <ConfirmSheet
+        {...confirmation}
+        icon="send"
+        title="Send your reply?"
+        message={`You can reply once about “${claim.order.title}”, and can’t change it later.`}
+        confirmLabel="Yes, send it"
+        cancelLabel="Keep editing"
       />
     </Screen>
   );

@@ -18,7 +18,7 @@ export function SubmitFooter({ label, onSubmit, isSubmitting, error, children }:
     <>
       <ErrorNotice title="Not sent. Your draft is saved." error={error} />
       {children}
-      <OfflineHint />
+      <OfflineHint align={children ? 'left' : 'center'} />
       <Button label={label} isBusy={isSubmitting} isDisabled={!isOnline} onPress={onSubmit} />
     </>
   );

@@ -17,7 +17,10 @@ interface Options<Values extends StatementValues, Output> {
   onSent(claim: Claim): void;
 }
 
-/** The form of a claim or a reply. Its draft is kept until the server has stored it. */
+/**
+ * The form of a claim or a reply, with the props of its `SubmitFooter` and `ConfirmSheet`. Its
+ * draft is kept until the server has stored it.
+ */
 export function useStatementForm<Values extends StatementValues, Output>({
   draftKey,
   emptyValues,
@@ -29,6 +32,7 @@ export function useStatementForm<Values extends StatementValues, Output>({
   const { getDraft, saveDraft } = useDraft<Values>(draftKey);
   const deleteDraft = useDeleteDraft(draftKey);
   const [error, setError] = useState<unknown>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm<Values, unknown, Output>({
     resolver,
     defaultValues: (getDraft() ?? emptyValues) as DefaultValues<Values>,
@@ -44,7 +48,7 @@ export function useStatementForm<Values extends StatementValues, Output>({
     [form, saveDraft],
   );
 
-  const onSubmit = form.handleSubmit(async values => {
+  const sendForm = form.handleSubmit(async values => {
     setError(null);
     try {
       const claim = await sendStatement(values);
@@ -59,5 +63,19 @@ export function useStatementForm<Values extends StatementValues, Output>({
     }
   });
 
-  return { form, submission: { onSubmit, error, isSubmitting: form.formState.isSubmitting } };
+  const submission = {
+    onSubmit: form.handleSubmit(() => setIsConfirming(true)),
+    error,
+    isSubmitting: form.formState.isSubmitting,
+  };
+  // The sheet closes first, so that progress and errors appear on the form.
+  const confirmation = {
+    isOpen: isConfirming,
+    onClose: () => setIsConfirming(false),
+    onConfirm() {
+      setIsConfirming(false);
+      sendForm();
+    },
+  };
+  return { form, submission, confirmation };
 }
