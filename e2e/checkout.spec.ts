@@ -72,7 +72,7 @@ test('closing the sheet after a decline continues on the unpaid order', async ({
 
   await expect(page.getByText('Awaiting payment')).toBeVisible();
   await api.setGateway({ chargeOutcome: 'succeed' });
-  await page.getByRole('button', { name: 'Pay', exact: true }).click();
+  await page.getByRole('button', { name: 'Retry payment' }).click();
   await pressSheetButton(page, 'Retry');
   await expectOnePaidOrder({ api, page, buyer }, 5500);
 });

@@ -1,4 +1,4 @@
-import { NARROW_VIEWPORT, waitUntilIdle } from './support/audits';
+import { checkSheetPosition, NARROW_VIEWPORT, waitUntilIdle } from './support/audits';
 import { expect, test } from './support/test';
 
 const LARGE_TEXT = { viewport: NARROW_VIEWPORT, fontScale: 2 };
@@ -20,6 +20,13 @@ test('a sheet that is taller than the phone pins its action', async ({ api, open
 
   await expect(page.getByRole('button', { name: 'Show results' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('City')).not.toBeInViewport();
+});
+
+test('a sheet that is taller than the phone opens fully', async ({ api, openApp }) => {
+  const page = await openApp(await api.createAccount(), FILTER_SHEET);
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await checkSheetPosition(page);
 });
 
 test('submitting a sheet scrolls to its first error', async ({ api, openApp }) => {

@@ -49,11 +49,12 @@ test('staff find a listing and take it down with a reason that the seller sees',
   const page = await openApp(await api.createAccount({ role: 'staff' }), { screen: 'StaffHome' });
 
   await page.getByRole('button', { name: 'Find a listing' }).click();
-  const otherListing = page.getByRole('button', { name: 'Take down Linen napkins' });
+  const otherListing = page.getByRole('button', { name: 'Options for Linen napkins' });
   await expect(otherListing).toBeVisible();
   await page.getByRole('searchbox').fill('tote');
   await expect(otherListing).toBeHidden();
-  await page.getByRole('button', { name: 'Take down Designer tote' }).click();
+  await page.getByRole('button', { name: 'Options for Designer tote' }).click();
+  await page.getByRole('button', { name: 'Take down', exact: true }).click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('The logo is not genuine.');
   await page.getByRole('button', { name: 'Take down listing' }).click();
   await expect(page.getByText('Nothing found')).toBeVisible();

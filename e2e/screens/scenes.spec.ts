@@ -1,6 +1,7 @@
 import {
   checkAccessibility,
   checkOverflow,
+  checkSheetPosition,
   NARROW_VIEWPORT,
   setColorScheme,
   setDisplay,
@@ -15,8 +16,9 @@ import { expectState, scrollToState, test } from './test';
 
 const WIDE_VIEWPORT = { width: 430, height: 932 };
 
-function saveScreenshot(page, variant, name) {
-  return page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+async function saveScreenshot(page, variant, name) {
+  await checkSheetPosition(page);
+  await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
 }
 
 /** Larger text moves the content, so a step that scrolled to the end or to an error runs again. */

@@ -76,6 +76,19 @@ const selling: Scene = { member: 'Noor', screen: 'Orders', params: { side: 'sell
 const unpaidOrder = createUnpaidOrderScene();
 const deliveredOrder = createOrderScene('Amira', 'Navy Mary Jane flats');
 const claimForm: Scene = { ...deliveredOrder, screen: 'ClaimForm' };
+const filledClaimForm = addSteps(
+  claimForm,
+  pressControl('radio', 'Damaged'),
+  fillField('Tell us what happened', 'The left strap is torn where it meets the buckle.'),
+  pressButton('Add photos'),
+  choosePhotos(findOrderedListing('Navy Mary Jane flats')),
+  scrollToStart,
+);
+const reply: Scene = {
+  member: 'Noor',
+  screen: 'ClaimReply',
+  params: findClaim('Rust floral sundress'),
+};
 const claim: Scene = {
   member: 'Amira',
   screen: 'ClaimDetail',
@@ -96,10 +109,10 @@ export const ORDER_SCENES: Scenes = {
   'orders-buying': buying,
   'orders-buying-end': addSteps(buying, scrollToEnd),
   'orders-selling': { ...selling, isMain: true },
-  'orders-accept-sheet': addSteps(selling, pressButton(/^Accept /)),
+  'orders-accept-sheet': { ...addSteps(selling, pressButton(/^Accept /)), isMain: true },
   'orders-decline-sheet': addSteps(selling, pressButton(/^Decline /)),
   'order-unpaid': unpaidOrder,
-  'order-payment-declined-sheet': addSteps(unpaidOrder, pressButton(/^Pay$/)),
+  'order-payment-declined-sheet': addSteps(unpaidOrder, pressButton('Retry payment')),
   'order-payment-unconfirmed': createUnpaidOrderScene({
     isPaymentUnconfirmed: true,
     paymentDeclineReason: null,
@@ -126,22 +139,17 @@ export const ORDER_SCENES: Scenes = {
   },
   'buyer-protection': { member: 'Amira', screen: 'BuyerProtection' },
   'claim-form': { ...claimForm, isMain: true },
-  'claim-form-filled': addSteps(
-    claimForm,
-    pressControl('radio', 'Damaged'),
-    fillField('Tell us what happened', 'The left strap is torn where it meets the buckle.'),
-    pressButton('Add photos'),
-    choosePhotos(findOrderedListing('Navy Mary Jane flats')),
-    scrollToStart,
-  ),
+  'claim-form-filled': filledClaimForm,
+  'claim-confirm-sheet': addSteps(filledClaimForm, pressButton('Send report')),
   'claim-form-errors': addSteps(claimForm, pressButton('Send report')),
   'claim-form-closed': { ...claimForm, params: findOrder('Burgundy top-handle bag') },
   ...createScenesForBothSides('claim', 'ClaimDetail', findClaim, CLAIMS),
   'claim-replied-buyer': { ...claim, isMain: true },
   'claim-end': addSteps(claim, scrollToEnd),
-  'claim-reply': {
-    member: 'Noor',
-    screen: 'ClaimReply',
-    params: findClaim('Rust floral sundress'),
-  },
+  'claim-reply': reply,
+  'claim-reply-confirm-sheet': addSteps(
+    reply,
+    fillField('Your reply', 'It had no tear when I packed it.'),
+    pressButton('Send reply'),
+  ),
 };

@@ -45,7 +45,7 @@ export const SELLING_SCENES: Scenes = {
   'my-shop': { ...myShop, isMain: true },
   'my-shop-end': addSteps(myShop, scrollToEnd),
   'my-shop-empty': { ...myShop, member: 'newcomer', expectedText: 'Nothing on sale yet' },
-  'my-shop-managed': { ...myShop, member: 'Elena' },
+  'my-shop-managed': { ...myShop, member: 'Elena', isMain: true },
   'my-shop-management-requested': { ...myShop, member: 'Grace' },
   'my-shop-payout-failed': { ...myShop, member: 'Zainab' },
   'my-shop-sold-out': addSteps(myShop, pressControl('radio', 'Sold out')),

@@ -70,5 +70,5 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
     paddingTop: isLargeText ? spacing.sm : 80,
     paddingBottom: spacing.xxl,
   },
-  button: { maxWidth: '100%', paddingHorizontal: isLargeText ? spacing.lg : spacing.xxl },
+  button: { maxWidth: '100%', paddingHorizontal: isLargeText ? spacing.xl : spacing.xxl },
 }));

@@ -1,6 +1,5 @@
-import { createStylesHook, spacing } from '../theme';
+import { createStylesHook, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
-import { SkeletonLine } from './Skeleton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -18,11 +17,8 @@ export function ManagingBar({ shopName }: { shopName: string }) {
 }
 
 export function ManagingBarSkeleton() {
-  return (
-    <Row justify="center" style={useStyles().bar}>
-      <SkeletonLine variant="barLabel" width="45%" />
-    </Row>
-  );
+  const height = useTheme().typography.barLabel.lineHeight! + 2 * spacing.sm;
+  return <Row style={[useStyles().bar, { height }]} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

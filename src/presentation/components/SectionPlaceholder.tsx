@@ -2,6 +2,7 @@ import { useIsOnline } from '../../data/api/connection';
 import { RowGroup } from './Card';
 import { ListRow } from './ListRow';
 import type { PlaceholderProps } from './QueryPlaceholder';
+import { Text } from './Text';
 
 interface Props extends PlaceholderProps {
   /** What the section shows, as in "your earnings". */
@@ -19,9 +20,13 @@ export function SectionPlaceholder({ query, subject, isOutlined, children }: Pro
     <RowGroup isOutlined={isOutlined}>
       {isOnline ? (
         <ListRow
-          icon="refresh-cw"
+          icon="cloud-alert"
           label={`We couldn’t load ${subject}`}
-          description="Tap to try again."
+          trailing={
+            <Text variant="bodyStrong" color="primary">
+              Retry
+            </Text>
+          }
           hasChevron={false}
           onPress={query.refetch}
         />

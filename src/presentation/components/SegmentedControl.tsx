@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   role = 'tab',
 }: Props<Value>) {
   const styles = useStyles();
+  const idleColor = value === null ? 'text' : 'textMuted';
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.track}>
       {(Object.keys(options) as Value[]).map(option => {
@@ -33,12 +34,14 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="barLabel"
-                color={isSelected ? 'onPrimary' : 'textMuted'}
-                align="center"
-              >
+            <View
+              style={[
+                styles.segment,
+                value === null && styles.unchosen,
+                isSelected && styles.selected,
+              ]}
+            >
+              <Text variant="barLabel" color={isSelected ? 'onPrimary' : idleColor} align="center">
                 {options[option]}
               </Text>
             </View>
@@ -52,6 +55,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   track: {
     flexDirection: 'row',
+    columnGap: spacing.xs,
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
@@ -69,5 +73,7 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
     padding: spacing.xs,
     borderRadius: radii.input - 3,
   },
+  // Without a selection, the bare track would look disabled.
+  unchosen: { backgroundColor: colors.card },
   selected: { backgroundColor: colors.primary },
 }));

@@ -106,10 +106,9 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
         <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
           <PortalHost name={footerHostName} />
         </View>
-        <View style={[styles.footerInset, { height: bottomInset }]} />
       </BottomSheetFooter>
     ),
-    [footerHostName, bottomInset, styles],
+    [footerHostName],
   );
 
   return (
@@ -147,7 +146,7 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
             collapsable={false}
             onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
             onFocus={revealFocusedField}
-            style={[styles.content, { paddingBottom: footerHeight + bottomInset + spacing.xs }]}
+            style={[styles.content, { paddingBottom: (footerHeight || bottomInset) + spacing.xs }]}
           >
             {!isTitleHidden && (
               <Text variant="title" role="heading">
@@ -209,7 +208,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
   // Out of the flow, because the sheet takes its height from the scroll view alone.
   scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  footerInset: { backgroundColor: colors.card },
   closing: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',

@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { createContext, type PropsWithChildren, useContext } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSubmitEffect } from '../hooks/useErrorScroll';
 import { createStylesHook, spacing } from '../theme';
@@ -25,11 +26,12 @@ interface Props extends PropsWithChildren {
 export function SheetFooter({ submitCount = 0, children }: Props) {
   const styles = useStyles();
   const { footerHostName, isScrollable, scrollToFirstError } = useContext(SheetContext)!;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   useSubmitEffect(submitCount, scrollToFirstError);
   return (
     <Portal hostName={footerHostName}>
       {/* The portal host renders an array. */}
-      <View key="footer" style={[styles.footer, isScrollable && styles.divided]}>
+      <View key="footer" style={[styles.footer, isScrollable && styles.divided, { paddingBottom }]}>
         {children}
       </View>
     </Portal>

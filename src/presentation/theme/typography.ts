@@ -17,6 +17,7 @@ const TEXT_VARIANTS = {
   button: { fontFamily: BOLD, fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   compactButton: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22, maxScale: 1.6 },
   input: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22, maxScale: 2 },
+  searchInput: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22, maxScale: 1.4 },
   body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22, maxScale: 2 },
   bodyStrong: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22, maxScale: 2 },
   small: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18, maxScale: 2 },

@@ -25,7 +25,7 @@ export function SearchField({
   isOnGroupedBackground,
   ...props
 }: Props) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, typography } = useTheme();
   return (
     <SearchPill isOnGroupedBackground={isOnGroupedBackground}>
       {!isLargeText && <Icon name="search" size={20} color="textMuted" />}
@@ -40,7 +40,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={useConfig().limits.maxSearchLength}
-        style={useInputStyles().input}
+        style={[useInputStyles().input, { fontSize: typography.searchInput.fontSize }]}
         {...props}
       />
       {props.value ? (

@@ -24,12 +24,12 @@ import { OfflineHint } from '../../components/Offline';
 import { FieldPlaceholder, ParagraphPlaceholder } from '../../components/Placeholders';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { RowPlaceholder, Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Toggle } from '../../components/Toggle';
 import { hasFieldErrors, showFieldErrors } from '../../hooks/formErrors';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing, useTheme } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 
 function describeDeletion(replacement: Address | undefined): string {
   const orderNote = 'Orders already placed keep this address.';
@@ -148,7 +148,10 @@ function AddressFormSkeleton() {
       </Row>
       <FieldPlaceholder />
       <ParagraphPlaceholder variant="small" lineCount={2} />
-      <RowPlaceholder leading="icon" />
+      <Row justify="space-between">
+        <SkeletonLine width="45%" />
+        <SkeletonBlock width={51} height={31} radius={radii.pill} />
+      </Row>
     </Skeleton>
   );
 }

@@ -114,13 +114,11 @@ const styles = StyleSheet.create({
   region: {
     minHeight: 52,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  regionName: { flexGrow: 1, flexShrink: 1 },
+  regionName: { flex: 1 },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

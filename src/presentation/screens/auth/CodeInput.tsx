@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
 import { CODE_LENGTH, extractCode } from '../../../domain/signIn';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useInputStyles } from '../../components/TextField';
-import { createStylesHook, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 interface Props {
   code: string;
@@ -15,7 +15,6 @@ interface Props {
 
 export function CodeInput({ code, onChange, error }: Props) {
   const inputStyles = useInputStyles();
-  const styles = useStyles();
   return (
     <Field error={error}>
       <CodeField
@@ -41,6 +40,7 @@ export function CodeInput({ code, onChange, error }: Props) {
               styles.cell,
               Boolean(error) && inputStyles.invalid,
               isFocused && styles.focusedCell,
+              isFocused && !error && inputStyles.focused,
             ]}
           >
             <Text variant="title">{symbol}</Text>
@@ -51,10 +51,10 @@ export function CodeInput({ code, onChange, error }: Props) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { gap: spacing.sm },
   // The cells draw the digits, and the input only covers them.
   input: { color: 'transparent' },
   cell: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: 0 },
-  focusedCell: { borderWidth: 2, borderColor: colors.primary },
-}));
+  focusedCell: { borderWidth: 2 },
+});

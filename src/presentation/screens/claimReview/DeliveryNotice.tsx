@@ -29,6 +29,7 @@ export function DeliveryNotice({ review }: { review: ClaimReview }) {
     >
       <Button
         label="Mark delivered"
+        variant="text"
         size="compact"
         onPress={() => setIsConfirming(true)}
         style={styles.button}
@@ -48,4 +49,6 @@ export function DeliveryNotice({ review }: { review: ClaimReview }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginBottom: -spacing.sm, paddingHorizontal: 0 },
+});

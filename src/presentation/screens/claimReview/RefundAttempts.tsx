@@ -51,7 +51,7 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
             <Text variant="small" color="textMuted">
               Payment provider’s reference. Hold it to copy.
             </Text>
-            <Text selectable variant="label">
+            <Text selectable variant="small">
               {review.id}
             </Text>
           </Column>

@@ -33,7 +33,7 @@ export function HomeHeader() {
           style={styles.searchButton}
         >
           <Icon name="search" size={20} color="textMuted" />
-          <Text color="textMuted" numberOfLines={1} style={styles.fill}>
+          <Text variant="searchInput" color="textMuted" numberOfLines={1} style={styles.fill}>
             {useSearchPlaceholder('Search dresses, cakes, books')}
           </Text>
         </Touchable>

@@ -63,7 +63,7 @@ export function ListingSkeleton() {
         />
       </View>
       <ScreenFooter>
-        <Row gap="sm">
+        <Row gap="sm" isWrapping>
           <SkeletonBlock radius={radii.pill} style={styles.button} />
           <SkeletonBlock radius={radii.pill} style={styles.button} />
         </Row>
@@ -72,11 +72,11 @@ export function ListingSkeleton() {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   screen: { flex: 1, backgroundColor: colors.groupedBackground },
   page: { flex: 1, overflow: 'hidden' },
   photo: { aspectRatio: sizes.cardPhotoAspectRatio },
   content: { marginTop: -SUMMARY_OVERLAP, paddingHorizontal: spacing.gutter },
   backButton: { position: 'absolute', left: spacing.gutter },
-  button: { flex: 1, height: sizes.button },
+  button: { flexGrow: 1, flexBasis: isLargeText ? '100%' : 0, height: sizes.button },
 }));

@@ -1,17 +1,19 @@
 import { MessagesSkeleton } from '../../components/messages/MessagesSkeleton';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
-import { radii, sizes } from '../../theme';
+import { radii, sizes, useTheme } from '../../theme';
 
 /** The shape of the pinned listing, the messages and the composer. */
 export function ConversationSkeleton() {
   return (
     <Column flex={1} gap="lg">
       <Row gap="md">
-        <SkeletonBlock width={48} height={48} radius={radii.thumbnail} />
-        <Column flex={1} gap="sm">
-          <SkeletonBlock width="55%" height={14} />
-          <SkeletonBlock width="25%" height={12} />
+        {!useTheme().isLargeText && (
+          <SkeletonBlock width={48} height={48} radius={radii.thumbnail} />
+        )}
+        <Column flex={1}>
+          <SkeletonLine width="55%" />
+          <SkeletonLine variant="small" width="25%" />
         </Column>
       </Row>
       <Column flex={1} justify="flex-end">

@@ -42,7 +42,7 @@ export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
         isOpen={isOpen}
         onClose={closeSheet}
         icon="pause"
-        title={`Pause ${item.title} instead?`}
+        title={`Pause “${item.title}” instead?`}
         message={getErrorMessage(deletion.error)}
         confirmLabel="Pause listing"
         onConfirm={() => {
@@ -58,8 +58,8 @@ export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
       onClose={closeSheet}
       icon="trash-2"
       tone="danger"
-      title={`Delete ${item.title}?`}
-      message="This can’t be undone. Past orders keep their details."
+      title="Delete this listing?"
+      message={`“${item.title}” is removed for good. Past orders keep their details.`}
       confirmLabel="Delete listing"
       isBusy={deletion.isPending}
       error={deletion.error}

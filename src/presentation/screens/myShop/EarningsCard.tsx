@@ -52,7 +52,7 @@ function Figure({ label, value, caption, variant }: FigureProps) {
 export function EarningsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={190} radius={radii.sheet} />
+      <SkeletonBlock height={useTheme().isLargeText ? 420 : 190} radius={radii.sheet} />
     </Skeleton>
   );
 }
@@ -60,7 +60,8 @@ export function EarningsSkeleton() {
 export function EarningsCard({ shopName }: { shopName: string | null }) {
   const query = useEarningsQuery();
   const formatMoney = useFormatMoney();
-  const Layout = useTheme().isLargeText ? Column : Row;
+  const { isLargeText } = useTheme();
+  const Layout = isLargeText ? Column : Row;
   const earnings = query.data;
   useRefetchOnFocus(query);
   if (!earnings) {
@@ -71,7 +72,7 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
     );
   }
   return (
-    <BrandGradient style={styles.card}>
+    <BrandGradient style={[styles.card, isLargeText && styles.stackedCard]}>
       {shopName && (
         <Row gap="sm">
           <Icon name="store" size={16} color="onBrand" />
@@ -80,10 +81,10 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
           </Text>
         </Row>
       )}
-      <Row>
+      <Layout>
         <Figure label="Total earnings" value={formatMoney(earnings.totalMinor)} variant="display" />
-      </Row>
-      <Layout gap="md" align="stretch">
+      </Layout>
+      <Layout gap="lg" align="stretch">
         <Figure
           label="Pending"
           value={formatMoney(earnings.pendingMinor)}
@@ -103,5 +104,6 @@ export function EarningsCard({ shopName }: { shopName: string | null }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.sheet },
+  stackedCard: { gap: spacing.lg },
   name: { flexShrink: 1 },
 });

@@ -54,10 +54,18 @@ interface Props extends PropsWithChildren {
   shopId: string | null;
   listingCounts: Schemas['ListingCounts'];
   isOwner: boolean;
+  /** `children` hold an action that is more urgent than a new listing. */
+  hasUrgentAction?: boolean;
 }
 
 /** A shop's listings by state, under `children`, for its owner or managing staff. */
-export function InventoryList({ shopId, listingCounts, isOwner, children }: Props) {
+export function InventoryList({
+  shopId,
+  listingCounts,
+  isOwner,
+  hasUrgentAction,
+  children,
+}: Props) {
   const navigation = useNavigation();
   const invalidateResources = useInvalidateResources();
   const runIfVerified = useVerificationGate();
@@ -120,6 +128,7 @@ export function InventoryList({ shopId, listingCounts, isOwner, children }: Prop
       <ScreenFooter>
         <Button
           label={localDraft ? 'Continue your draft' : 'List an item'}
+          variant={hasUrgentAction ? 'secondary' : 'primary'}
           icon={localDraft ? 'pencil' : 'plus'}
           onPress={openListingForm}
         />

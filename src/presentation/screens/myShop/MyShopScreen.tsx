@@ -1,3 +1,4 @@
+import { useEarningsQuery } from '../../../data/queries/earnings';
 import { useManagedShopQuery } from '../../../data/queries/managedShops';
 import { useMyShopQuery } from '../../../data/queries/myShop';
 import { formatCount } from '../../../domain/text';
@@ -12,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { EarningsCard } from './EarningsCard';
 import { InventoryList } from './InventoryList';
 import { ManagementRow } from './ManagementRow';
-import { PayoutPrompt } from './PayoutPrompt';
+import { needsPayoutAccount, PayoutPrompt } from './PayoutPrompt';
 import { PriceProposals } from './PriceProposals';
 import { RenameShopButton } from './RenameShopButton';
 import { InventorySkeleton, OwnShopSkeleton } from './ShopSkeletons';
@@ -20,6 +21,7 @@ import { InventorySkeleton, OwnShopSkeleton } from './ShopSkeletons';
 type Props = Pick<ScreenProps<'MyShop'>, 'navigation'>;
 
 function OwnShop({ navigation }: Props) {
+  const earnings = useEarningsQuery().data;
   return (
     <QueryScreen query={useMyShopQuery()} title="My shop" skeleton={<OwnShopSkeleton />}>
       {shop => (
@@ -27,7 +29,12 @@ function OwnShop({ navigation }: Props) {
           background="grouped"
           header={<Header title="My shop" trailing={<RenameShopButton name={shop.name} />} />}
         >
-          <InventoryList shopId={shop.id} listingCounts={shop.listingCounts} isOwner>
+          <InventoryList
+            shopId={shop.id}
+            listingCounts={shop.listingCounts}
+            isOwner
+            hasUrgentAction={shop.priceProposalCount > 0 || needsPayoutAccount(earnings)}
+          >
             <EarningsCard shopName={shop.name} />
             <PayoutPrompt />
             {shop.id && shop.priceProposalCount > 0 && (

@@ -3,11 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatMoney } from '../../../data/queries/config';
 import { useEarningsQuery } from '../../../data/queries/earnings';
+import type { Schemas } from '../../../types/api';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { spacing } from '../../theme';
 
-/** Asks for a payout account when money is waiting for one, or was refused by the current one. */
+/** True when money is waiting for a payout account, or was refused by the current one. */
+export function needsPayoutAccount(earnings: Schemas['EarningsResponse'] | undefined): boolean {
+  if (!earnings) {
+    return false;
+  }
+  return (
+    Boolean(earnings.failedPayout) || (earnings.pendingMinor > 0 && !earnings.payoutAccountLastFour)
+  );
+}
+
 export function PayoutPrompt() {
   const navigation = useNavigation();
   const formatMoney = useFormatMoney();
@@ -37,7 +47,7 @@ export function PayoutPrompt() {
       </Notice>
     );
   }
-  if (earnings && earnings.pendingMinor > 0 && !earnings.payoutAccountLastFour) {
+  if (earnings && needsPayoutAccount(earnings)) {
     return (
       <Notice
         tone="warning"

@@ -87,5 +87,5 @@ export function PriceProposals({ shopId, totalCount }: { shopId: string; totalCo
 
 const styles = StyleSheet.create({
   proposal: { paddingBottom: spacing.lg },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

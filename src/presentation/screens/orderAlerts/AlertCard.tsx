@@ -66,14 +66,20 @@ export function AlertCard({ alert, onRequest }: Props) {
         <ItemRow
           photoUrl={alert.thumbnailUrl}
           title={alert.title}
-          subtitle={`Order ${alert.referenceCode}\n${alert.shopName} to ${alert.buyerName}`}
-          status={<StatusPill label={formatAge(alert.openedAt)} tone="neutral" icon="clock" />}
+          subtitle={`Order ${alert.referenceCode}\n${alert.shopName} · ${alert.buyerName}`}
+          status={
+            <StatusPill label={`${formatAge(alert.openedAt)} ago`} tone="neutral" icon="clock" />
+          }
         />
       </View>
       {/* Offline, the buttons are disabled and a keyboard would have nothing to scroll to. */}
       <View accessible tabIndex={0}>
         <Notice tone={isRefused ? 'danger' : 'warning'} {...describeAlert(alert)}>
-          {alert.reason && <Text variant="small">The payment provider said: “{alert.reason}”</Text>}
+          {alert.reason && (
+            <Text variant="small" style={styles.reason}>
+              The payment provider said: “{alert.reason}”
+            </Text>
+          )}
         </Notice>
       </View>
       {isInTransit && alert.trackingNo && alert.pickupWindow && (
@@ -110,5 +116,6 @@ const styles = StyleSheet.create({
   // Cancels the row's own padding.
   item: { marginVertical: -spacing.md },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  reason: { marginTop: 6 },
   cancelButton: { minWidth: '100%' },
 });

@@ -23,7 +23,7 @@ function PayButton({ order }: Pick<Props, 'order'>) {
     <>
       <OfflineHint />
       <Button
-        label={order.isPaymentUnconfirmed ? 'Retry payment' : 'Pay'}
+        label={order.isPaymentUnconfirmed || order.paymentDeclineReason ? 'Retry payment' : 'Pay'}
         isDisabled={!isOnline}
         onPress={() => {
           payment.reset();

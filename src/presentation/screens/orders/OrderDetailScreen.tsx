@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { useOrderQuery } from '../../../data/queries/orders';
-import type { Order } from '../../../domain/orders';
+import type { Order, OrderState } from '../../../domain/orders';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +22,9 @@ import { OrderSkeleton } from './OrderSkeleton';
 import { PayoutAccountPrompt } from './PayoutAccountPrompt';
 import { listTimelineSteps } from './timelineSteps';
 import { useCommandSheet } from './useCommandSheet';
+
+// In these states the booking matters more than the timeline.
+const AWAITING_COURIER_STATES: OrderState[] = ['accepted', 'picked_up'];
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { orderId } = route.params;
@@ -67,10 +70,11 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
             <PayoutAccountPrompt hasFailed={order.payout.status === 'failed'} />
           )}
           <ItemSection order={order} />
-          <TrackingSection order={order} />
+          {AWAITING_COURIER_STATES.includes(order.state) && <TrackingSection order={order} />}
           <Card>
             <Timeline steps={listTimelineSteps(order)} />
           </Card>
+          {!AWAITING_COURIER_STATES.includes(order.state) && <TrackingSection order={order} />}
           <AmountsSection order={order} />
           <DetailsSection order={order} />
           {commandSheet}

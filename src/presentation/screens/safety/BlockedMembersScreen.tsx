@@ -20,7 +20,7 @@ function BlockRow({ block }: { block: Schemas['BlockResponse'] }) {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={block.name} />
+        {!isLargeText && <Avatar name={block.name} />}
         <Column flex={1}>
           <Text variant="bodyStrong">{block.name}</Text>
           <Text variant="small" color="textMuted">

@@ -71,7 +71,7 @@ export function SearchSuggestions({ onSelectText, onSelectCategory }: Props) {
 }
 
 const styles = StyleSheet.create({
-  suggestions: { paddingBottom: spacing.md },
+  suggestions: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   title: { flex: 1 },
   clearButton: { paddingRight: 0 },
 });

@@ -7,7 +7,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { ShopSummary } from './ShopSummary';
 
 function ShopSkeleton() {
@@ -21,7 +21,7 @@ function ShopSkeleton() {
             <SkeletonBlock width={136} height={24} radius={radii.pill} />
           </Column>
         </Row>
-        <SkeletonBlock height={62} radius={radii.card} />
+        <SkeletonBlock height={useTheme().isLargeText ? 190 : 62} radius={radii.card} />
       </Skeleton>
       <GridSkeleton isInset />
     </>

@@ -23,13 +23,15 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>) {
             <RowGroup>
               <ItemRow
                 photoUrl={report.listing.thumbnailUrl}
-                title={isListing ? report.listing.title : report.reportedName}
+                title={
+                  isListing ? report.listing.title : `Conversation with ${report.reportedName}`
+                }
                 subtitle={`${REPORT_REASON_LABELS[report.reason]}\n${formatAge(report.createdAt)} ago`}
                 status={
                   isListing ? (
                     <StatusPill label="Listing" tone="neutral" />
                   ) : (
-                    <StatusPill label="Chat" tone="primary" />
+                    <StatusPill label="Messages" tone="primary" />
                   )
                 }
                 onPress={() => navigation.navigate('ReportReview', { reportId: report.id })}

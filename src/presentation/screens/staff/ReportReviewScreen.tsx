@@ -7,6 +7,7 @@ import { useReportTranscriptQuery } from '../../../data/queries/staff';
 import { formatDayAndTime } from '../../../domain/dates';
 import { formatConditionAndSize } from '../../../domain/orders';
 import { type Report, REPORT_REASON_LABELS } from '../../../domain/reports';
+import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Header } from '../../components/Header';
@@ -130,7 +131,13 @@ export function ReportReviewScreen({ navigation, route }: ScreenProps<'ReportRev
         header={<Header title={isListing ? 'Reported listing' : 'Reported conversation'} />}
         background="grouped"
         onRefresh={query.refetch}
-        footer={isDecidable && <ReportActions report={report} onDecided={navigation.goBack} />}
+        footer={
+          isDecidable ? (
+            <ReportActions report={report} onDecided={navigation.goBack} />
+          ) : (
+            <Button label="Back to reports" variant="secondary" onPress={navigation.goBack} />
+          )
+        }
       >
         <ReportNotice report={report} />
         <Card title={reporterName ? `From ${reporterName} · ${reportedAt}` : reportedAt}>

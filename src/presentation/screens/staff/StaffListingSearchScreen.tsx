@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatMoney } from '../../../data/queries/config';
 import { useStaffListingSearchQuery, useTakedownMutation } from '../../../data/queries/staff';
 import type { Schemas } from '../../../types/api';
-import { Button } from '../../components/Button';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { ItemRow } from '../../components/ItemRow';
 import { SearchField } from '../../components/listings/SearchField';
 import { PagedList } from '../../components/PagedList';
@@ -15,7 +16,7 @@ import { useShowToast } from '../../components/Toast';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { TakedownSheet } from './TakedownSheet';
 
 type Listing = Schemas['ListingCard'];
@@ -50,22 +51,25 @@ function ListingTakedown({ listing, isOpen, onClose }: ListingTakedownProps) {
 
 export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListingSearch'>) {
   const formatMoney = useFormatMoney();
-  const { isLargeText } = useTheme();
   const { typedText, setTypedText, searchText, applyText } = useSearchText();
   const takedownSheet = useSheetSubject<Listing>();
+  const menu = useSheetSubject<Listing>();
   const query = useStaffListingSearchQuery(searchText);
 
-  function renderTakedownButton(listing: Listing) {
-    return (
-      <Button
-        label="Take down"
-        accessibilityLabel={`Take down ${listing.title}`}
-        variant="dangerText"
-        size="compact"
-        onPress={() => takedownSheet.open(listing)}
-        style={styles.takedownButton}
-      />
-    );
+  function openListing({ id }: Listing) {
+    navigation.navigate('ListingDetail', { listingId: id });
+  }
+
+  function listActions(listing: Listing): SheetAction[] {
+    return [
+      { label: 'View listing', icon: 'eye', onPress: () => openListing(listing) },
+      {
+        label: 'Take down',
+        icon: 'eye-off',
+        isDestructive: true,
+        onPress: () => takedownSheet.open(listing),
+      },
+    ];
   }
 
   return (
@@ -87,16 +91,22 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
               photoUrl={listing.thumbnailUrl}
               title={listing.title}
               subtitle={`${formatMoney(listing.priceMinor)} · ${listing.shopName}`}
-              onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-              action={!isLargeText && renderTakedownButton(listing)}
+              onPress={() => openListing(listing)}
+              action={
+                <View style={styles.menuButton}>
+                  <IconButton
+                    icon="ellipsis"
+                    label={`Options for ${listing.title}`}
+                    onPress={() => menu.open(listing)}
+                  />
+                </View>
+              }
             />
-            {isLargeText && renderTakedownButton(listing)}
           </RowGroup>
         )}
         emptyState={
           <EmptyState
             icon="search-x"
-            tone="neutral"
             title={typedText ? 'Nothing found' : 'No listings on sale'}
             message="Only listings that are on sale appear here."
             action={
@@ -107,6 +117,14 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
           />
         }
       />
+      {menu.subject && (
+        <ActionSheet
+          isOpen={menu.isOpen}
+          onClose={menu.close}
+          title={menu.subject.title}
+          actions={listActions(menu.subject)}
+        />
+      )}
       {takedownSheet.subject && (
         <ListingTakedown
           key={takedownSheet.subject.id}
@@ -120,6 +138,6 @@ export function StaffListingSearchScreen({ navigation }: ScreenProps<'StaffListi
 }
 
 const styles = StyleSheet.create({
+  menuButton: { marginRight: -spacing.sm },
   field: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  takedownButton: { paddingHorizontal: 0 },
 });

@@ -17,7 +17,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 function RequestRow({ request }: { request: Schemas['VerificationRequestSummary'] }) {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ function RequestRow({ request }: { request: Schemas['VerificationRequestSummary'
         onPress={() => navigation.navigate('VerificationReview', { requestId: request.id })}
       >
         <Row gap="md" style={styles.row}>
-          <Avatar name={request.displayName} />
+          {!useTheme().isLargeText && <Avatar name={request.displayName} />}
           <Column flex={1}>
             <Text variant="bodyStrong">{request.displayName}</Text>
             <Row gap="sm" isWrapping>
@@ -65,4 +65,4 @@ export function VerificationQueueScreen({ navigation }: ScreenProps<'Verificatio
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.lg } });
