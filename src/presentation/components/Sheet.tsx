@@ -2,13 +2,19 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Portal, PortalHost } from '@gorhom/portal';
-import { type PropsWithChildren, useCallback, useEffect, useId, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,14 +59,18 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const topInset = insets.top + spacing.sm;
-  const isScrollable = topInset + HANDLE_HEIGHT + contentHeight > useSafeAreaFrame().height;
+  // The library's own sizing counts only the scroll view, and its footer covers the content.
+  const fullHeight = HANDLE_HEIGHT + contentHeight + footerHeight;
+  const maxHeight = useSafeAreaFrame().height - topInset;
+  const isScrollable = fullHeight > maxHeight;
+  const snapPoints = useMemo(() => [Math.min(fullHeight, maxHeight)], [fullHeight, maxHeight]);
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const { invalidFields, scrollToFirstError } = useErrorScroll(scrollRef, contentRef);
   const { scrollEdge, onScroll } = useScrollEdge();
   useRegisterSheet(isOpen);
   useAnnouncement(isOpen ? title : undefined);
 
-  // A tall sheet shrinks above the keyboard, which can leave the focused field under the footer.
+  // A tall sheet shrinks above the keyboard, which can leave the focused field out of view.
   function revealFocusedField() {
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current!, (_left, top) =>
       scrollRef.current?.scrollTo({ y: Math.max(top - FIELD_LABEL_CLEARANCE, 0), animated: false }),
@@ -100,17 +110,6 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
     [isLocked, styles],
   );
 
-  const renderFooter = useCallback(
-    (props: BottomSheetFooterProps) => (
-      <BottomSheetFooter {...props}>
-        <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <PortalHost name={footerHostName} />
-        </View>
-      </BottomSheetFooter>
-    ),
-    [footerHostName],
-  );
-
   return (
     <View
       role="dialog"
@@ -131,7 +130,8 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        footerComponent={renderFooter}
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
         onClose={isOpen ? onClose : undefined}
       >
         <View style={styles.scrollEdge}>{scrollEdge}</View>
@@ -145,8 +145,7 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
             ref={contentRef}
             collapsable={false}
             onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-            onFocus={revealFocusedField}
-            style={[styles.content, { paddingBottom: (footerHeight || bottomInset) + spacing.xs }]}
+            style={[styles.content, { paddingBottom: footerHeight > 0 ? spacing.xs : bottomInset }]}
           >
             {!isTitleHidden && (
               <Text variant="title" role="heading">
@@ -158,6 +157,9 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
             </SheetContext>
           </View>
         </BottomSheetScrollView>
+        <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <PortalHost name={footerHostName} />
+        </View>
       </BottomSheet>
     </View>
   );
@@ -206,7 +208,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   backdrop: { backgroundColor: colors.scrim },
-  // Out of the flow, because the sheet takes its height from the scroll view alone.
+  // Out of the flow, so that it adds nothing to the sheet's height.
   scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   closing: { pointerEvents: 'none' },
   handle: {

@@ -6,16 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmitEffect } from '../hooks/useErrorScroll';
 import { createStylesHook, spacing } from '../theme';
 
-interface SheetControls {
+interface SheetContextValue {
   /** The portal host at the bottom edge of the sheet. */
   footerHostName: string;
-  /** The content is taller than the sheet, so it scrolls under the footer. */
+  /** The content is taller than the sheet, so it scrolls. */
   isScrollable: boolean;
   scrollToFirstError(): () => void;
 }
 
 /** Null outside a sheet. */
-export const SheetContext = createContext<SheetControls | null>(null);
+export const SheetContext = createContext<SheetContextValue | null>(null);
 
 interface Props extends PropsWithChildren {
   /** A form's `formState.submitCount`. Each change scrolls to the first field with an error. */

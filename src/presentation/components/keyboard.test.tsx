@@ -80,20 +80,14 @@ it('lifts the composer and its Send button above the keyboard', async () => {
   expect(container.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
 });
 
-it.each([
-  [
-    'the keyboard shrinks a sheet',
-    () => fireEvent(getTopmost(BottomSheetScrollView.type), 'layout'),
-  ],
-  ['the focus moves within a sheet', () => fireEvent(screen.getByText('City'), 'focus')],
-])('scrolls to the focused field when %s', async (_description, fireTrigger) => {
+it('scrolls to the focused field when the keyboard shrinks a sheet', async () => {
   const fieldTop = 480;
   await renderApp({ screen: 'Search', params: { shouldOpenFilters: true } });
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValue({ measureLayout: (_container, onSuccess) => onSuccess(16, fieldTop) });
 
-  fireTrigger();
+  fireEvent(getTopmost(BottomSheetScrollView.type), 'layout');
 
   const [{ y: scrollOffset }] = ScrollView.prototype.scrollTo.mock.lastCall;
   expect(fieldTop - scrollOffset).toBeGreaterThan(0);

@@ -1,5 +1,5 @@
 import { type EffectCallback, type RefObject, useCallback, useEffect, useState } from 'react';
-import { Dimensions, type View } from 'react-native';
+import { Dimensions, Keyboard, type View } from 'react-native';
 
 import { spacing } from '../theme';
 
@@ -9,14 +9,15 @@ interface Scrollable {
 
 /**
  * Returns the offset that shows `field` from its top or, if it is tall, its closing error line.
- * It is 0 for a field that is visible without scrolling.
+ * It is 0 for a field in the top half of the window, unless the keyboard is open.
  */
 function measureScrollOffset(field: View, container: View): Promise<number> {
   const visibleHeight = Dimensions.get('window').height / 2;
   return new Promise(resolve =>
     field.measureLayout(container, (_left, top, _width, height) => {
       const overflow = top + height - visibleHeight;
-      resolve(overflow > 0 ? Math.max(top - spacing.md, overflow) : 0);
+      const isInFirstView = overflow <= 0 && !Keyboard.isVisible();
+      resolve(isInFirstView ? 0 : Math.max(top - spacing.md, overflow));
     }),
   );
 }
@@ -45,7 +46,7 @@ export function useErrorScroll(
   return { invalidFields, scrollToFirstError };
 }
 
-/** Runs `effect` after each submit of a form. */
+/** Runs `effect` for each value of `submitCount` above 0. */
 export function useSubmitEffect(submitCount: number, effect: EffectCallback): void {
   useEffect(() => (submitCount > 0 ? effect() : undefined), [submitCount, effect]);
 }
