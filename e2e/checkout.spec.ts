@@ -1,3 +1,4 @@
+import { clickTwiceInOneFrame } from './support/gestures';
 import { listTransferredAmounts, payTotal, pressSheetButton } from './support/orders';
 import { createAddress, createListing, createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
@@ -88,17 +89,11 @@ test('checking out again pays the earlier unpaid order', async ({ api, openApp }
 
 test('two taps in one frame send one payment request', async ({ api, openApp }) => {
   const { page } = await openCheckout(api, openApp);
-  const postedPaths = [];
-  page.on('request', request => {
-    if (request.method() === 'POST') {
-      postedPaths.push(new URL(request.url()).pathname);
-    }
-  });
   await page.getByRole('button', { name: 'Pay', exact: true }).click();
   const payButton = page.getByRole('button', { name: 'Pay $55.00' });
   await expect(payButton).toBeEnabled();
 
-  await payButton.evaluate(button => [button.click(), button.click()]);
+  const postedPaths = await clickTwiceInOneFrame(payButton);
 
   await expect(page.getByText('Payment received')).toBeVisible();
   expect(postedPaths).toEqual(['/orders', expect.stringMatching(/\/pay$/)]);

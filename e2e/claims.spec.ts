@@ -1,6 +1,6 @@
 import { addPhotos, CLAIM_TEXT, createClaim, fillClaimForm } from './support/claims';
 import { restartApp } from './support/device';
-import { swipeLeft } from './support/gestures';
+import { clickTwiceInOneFrame, swipeLeft } from './support/gestures';
 import { createOrder } from './support/scenarios';
 import { expect, test } from './support/test';
 
@@ -31,6 +31,19 @@ test('Keep editing returns to the report without sending it', async ({ api, open
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectFilledClaimForm(page);
+});
+
+test('two taps in one frame send one report', async ({ api, openApp }) => {
+  const page = await openClaimForm(api, openApp);
+  await fillClaimForm(page);
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  const postedPaths = await clickTwiceInOneFrame(
+    page.getByRole('button', { name: 'Yes, send it' }),
+  );
+
+  await expect(page.getByText('We’re reviewing your claim').last()).toBeVisible();
+  expect(postedPaths.filter(path => path === '/claims')).toHaveLength(1);
 });
 
 test('an empty report shows an error beside each field', async ({ api, openApp }) => {

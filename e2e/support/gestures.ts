@@ -30,3 +30,15 @@ export async function swipeLeft(locator) {
   await sendEvent('mouseReleased', STEP_COUNT);
   await session.detach();
 }
+
+/** Clicks `button` twice before it can render again. Returns a live list of the POSTed paths. */
+export async function clickTwiceInOneFrame(button) {
+  const postedPaths = [];
+  button.page().on('request', request => {
+    if (request.method() === 'POST') {
+      postedPaths.push(new URL(request.url()).pathname);
+    }
+  });
+  await button.evaluate(element => [element.click(), element.click()]);
+  return postedPaths;
+}

@@ -25,7 +25,7 @@ export function PaymentMethodRow({ query, isDisabled }: Props) {
 
   if (!method) {
     return (
-      <SectionPlaceholder query={query} subject="your payment method" isOutlined>
+      <SectionPlaceholder query={query} subject="your card" isOutlined>
         <RowGroupSkeleton leading="icon" detailCount={0} isOutlined />
       </SectionPlaceholder>
     );

@@ -1,9 +1,8 @@
-import { useRef } from 'react';
-
 import { useIsOnline } from '../../../data/api/connection';
 import { useFormatMoney } from '../../../data/queries/config';
 import { usePaymentMethodQuery } from '../../../data/queries/orders';
 import type { Order } from '../../../domain/orders';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { OfflineHint } from '../Offline';
@@ -37,15 +36,7 @@ export function PaymentSheet({ isOpen, onClose, totalMinor, order, onPay, isBusy
   const payLabel = notice ? 'Retry' : `Pay ${total}`;
   useAnnouncement(isOpen && notice?.tone === 'warning' ? notice.title : undefined);
 
-  // `isBusy` arrives with the next render, and a second tap can come before it.
-  const isPayingRef = useRef(false);
-  async function submitPayment() {
-    if (!isPayingRef.current) {
-      isPayingRef.current = true;
-      await onPay().catch(() => {});
-      isPayingRef.current = false;
-    }
-  }
+  const submitPayment = useExclusiveAction(() => onPay().catch(() => {}));
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Payment" isTitleHidden isLocked={isBusy}>

@@ -8,6 +8,7 @@ import { useMe } from '../../../data/queries/me';
 import type { ClaimReview } from '../../../domain/claims';
 import type { Schemas } from '../../../types/api';
 import { useShowToast } from '../../components/Toast';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import type { ScreenProps } from '../../navigation/routes';
 
 type DecisionRequest = Schemas['ClaimDecisionRequest'];
@@ -68,6 +69,13 @@ export function useClaimDecision(review: ClaimReview) {
     }
   }
 
+  const submitDecision = useExclusiveAction((request: DecisionRequest) =>
+    // The sheet shows a failure from `mutation.error`.
+    mutation
+      .mutateAsync(request, { onSuccess: handleDecided, onError: handleError })
+      .catch(() => {}),
+  );
+
   function getSheetProps(decision: Decision) {
     return {
       isOpen: chosenDecision === decision,
@@ -81,8 +89,7 @@ export function useClaimDecision(review: ClaimReview) {
   return {
     chooseDecision,
     openNextClaim: () => openNextClaim(review),
-    submitDecision: (request: DecisionRequest) =>
-      mutation.mutate(request, { onSuccess: handleDecided, onError: handleError }),
+    submitDecision,
     getSheetProps,
   };
 }

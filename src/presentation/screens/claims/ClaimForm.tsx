@@ -92,7 +92,7 @@ export function ClaimForm({ title, draftKey, order, onSent }: Props) {
         control={form.control}
         name="text"
         label="Tell us what happened"
-        placeholder={wording?.textPlaceholder}
+        placeholder={wording?.textPlaceholder ?? 'What is wrong with the item?'}
         hint={`At least ${limits.minClaimTextLength} characters. The seller sees your report too.`}
         multiline
         characterLimit={limits.maxClaimTextLength}

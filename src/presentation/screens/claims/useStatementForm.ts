@@ -7,6 +7,7 @@ import type { Claim } from '../../../domain/claims';
 import { useDraft } from '../../../store/drafts';
 import { showFieldErrors } from '../../hooks/formErrors';
 import { useDeleteDraft } from '../../hooks/useDeleteDraft';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 
 interface Options<Values extends StatementValues, Output> {
   draftKey: string;
@@ -48,20 +49,22 @@ export function useStatementForm<Values extends StatementValues, Output>({
     [form, saveDraft],
   );
 
-  const sendForm = form.handleSubmit(async values => {
-    setError(null);
-    try {
-      const claim = await sendStatement(values);
-      deleteDraft();
-      if (navigation.isFocused()) {
-        onSent(claim);
+  const sendForm = useExclusiveAction(
+    form.handleSubmit(async values => {
+      setError(null);
+      try {
+        const claim = await sendStatement(values);
+        deleteDraft();
+        if (navigation.isFocused()) {
+          onSent(claim);
+        }
+      } catch (sendError) {
+        if (!showFieldErrors(form, sendError, { photoUrls: 'photos' as Path<Values> })) {
+          setError(sendError);
+        }
       }
-    } catch (sendError) {
-      if (!showFieldErrors(form, sendError, { photoUrls: 'photos' as Path<Values> })) {
-        setError(sendError);
-      }
-    }
-  });
+    }),
+  );
 
   const submission = {
     onSubmit: form.handleSubmit(() => setIsConfirming(true)),
