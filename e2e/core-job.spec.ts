@@ -52,7 +52,8 @@ test('two women join, one sells a dress to the other, and the seller is paid', a
     await staffPage.getByRole('button', { name: SELLER.name }).click();
     for (const { name } of [SELLER, BUYER]) {
       await expect(staffPage.getByRole('heading', { name })).toBeVisible();
-      await staffPage.getByRole('button', { name: 'Approve' }).click();
+      await staffPage.getByRole('button', { name: 'Approve', exact: true }).click();
+      await staffPage.getByRole('button', { name: 'Approve member' }).click();
     }
     await expect(staffPage.getByRole('heading', { name: 'Nobody is waiting' })).toBeVisible();
   });

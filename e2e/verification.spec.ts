@@ -80,7 +80,8 @@ test('staff clear the queue with one tap a request', async ({ api, openApp }) =>
 
   for (const name of names) {
     await expect(page.getByRole('heading', { name })).toBeVisible();
-    await page.getByRole('button', { name: 'Approve' }).click();
+    await page.getByRole('button', { name: 'Approve', exact: true }).click();
+    await page.getByRole('button', { name: 'Approve member' }).click();
   }
 
   await expect(page.getByRole('heading', { name: 'Nobody is waiting' })).toBeVisible();
@@ -97,7 +98,8 @@ test('shows a decision that a colleague made first', async ({ api, openApp }) =>
   const rejection = { decision: 'reject', reason: 'The ID has expired.' };
   await api.post(`/verification-requests/${request.id}/decide`, rejection, colleague);
 
-  await page.getByRole('button', { name: 'Approve' }).click();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await page.getByRole('button', { name: 'Approve member' }).click();
 
   await expect(page.getByText('Rejected', { exact: true })).toBeVisible();
 });

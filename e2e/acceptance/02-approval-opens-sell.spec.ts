@@ -13,7 +13,8 @@ test('Acceptance check 2: Sell opens once staff approve a pending member', async
   const staff = await api.createAccount({ role: 'staff' });
   const staffPage = await openApp(staff, { screen: 'VerificationQueue' });
   await staffPage.getByRole('button', { name: 'Lena Okafor' }).click();
-  await staffPage.getByRole('button', { name: 'Approve' }).click();
+  await staffPage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await staffPage.getByRole('button', { name: 'Approve member' }).click();
   await expect(staffPage.getByText('Lena Okafor approved.')).toBeVisible();
   await page.getByRole('tab', { name: 'Sell' }).click();
 

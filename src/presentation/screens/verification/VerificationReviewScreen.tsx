@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../data/api/connection';
@@ -9,7 +9,7 @@ import {
 } from '../../../data/queries/verification';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { Notice, type NoticeProps } from '../../components/Notice';
 import { OfflineHint } from '../../components/Offline';
@@ -25,9 +25,9 @@ import { sizes } from '../../theme';
 import { ApplicantDetails } from './ApplicantDetails';
 import { ApplicantSkeleton } from './ApplicantSkeleton';
 
+type Decision = Schemas['VerificationDecision']['decision'];
+
 const TITLE = 'Review member';
-// The next request opens under the same button, which a double tap must not approve unseen.
-const APPROVAL_DELAY_MS = 800;
 
 const REJECT_PRESETS = {
   'ID unclear': 'We couldn’t read your ID. Take it again in good light, with all four corners.',
@@ -73,22 +73,30 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const decision = useDecideVerificationMutation(request.id);
-  const [isRejecting, setIsRejecting] = useState(false);
-  const [isApprovalEnabled, setIsApprovalEnabled] = useState(false);
+  const [openSheet, setOpenSheet] = useState<Decision | null>(null);
   const isOwnRequest = request.userId === useMe().id;
   const canDecide = request.status === 'pending' && !isOwnRequest;
   const openNextRequest = () => onAdvance(request.nextRequestId);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsApprovalEnabled(true), APPROVAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  function chooseDecision(choice: Decision) {
+    decision.reset();
+    setOpenSheet(choice);
+  }
+
+  function getSheetProps(choice: Decision) {
+    return {
+      isOpen: openSheet === choice && canDecide,
+      onClose: () => setOpenSheet(current => (current === choice ? null : current)),
+      isBusy: decision.isPending,
+      error: decision.error,
+    };
+  }
 
   function decideRequest(body: Schemas['VerificationDecision']) {
     decision.mutate(body, {
       onSuccess: ({ status, nextRequestId }) => {
         showToast(`${request.displayName} ${status === 'approved' ? 'approved' : 'rejected'}.`);
-        setIsRejecting(false);
+        setOpenSheet(null);
         onAdvance(nextRequestId);
       },
     });
@@ -96,21 +104,19 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
 
   const decisionButtons = (
     <>
-      <ErrorNotice error={isRejecting ? null : decision.error} />
       <OfflineHint />
       <Row gap="sm">
         <Button
           label="Reject"
           variant="secondary"
-          isDisabled={!isOnline || decision.isPending}
-          onPress={() => setIsRejecting(true)}
+          isDisabled={!isOnline}
+          onPress={() => chooseDecision('reject')}
           style={styles.button}
         />
         <Button
           label="Approve"
-          isBusy={decision.isPending}
-          isDisabled={!isOnline || !isApprovalEnabled}
-          onPress={() => decideRequest({ decision: 'approve' })}
+          isDisabled={!isOnline}
+          onPress={() => chooseDecision('approve')}
           style={styles.button}
         />
       </Row>
@@ -150,15 +156,20 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
           ? OWN_REQUEST_NOTICE
           : STATUS_NOTICES[request.status])}
       />
+      <ConfirmSheet
+        {...getSheetProps('approve')}
+        icon="badge-check"
+        title={`Approve ${request.displayName}?`}
+        message="She can buy, sell and message straight away. Her selfie and ID photo are deleted."
+        confirmLabel="Approve member"
+        onConfirm={() => decideRequest({ decision: 'approve' })}
+      />
       <ReasonSheet
-        isOpen={isRejecting && canDecide}
-        onClose={() => setIsRejecting(false)}
+        {...getSheetProps('reject')}
         title={`Reject ${request.displayName}?`}
         message="She sees this reason and can try again."
         presets={REJECT_PRESETS}
         confirmLabel="Reject request"
-        isBusy={decision.isPending}
-        error={decision.error}
         onConfirm={reason => decideRequest({ decision: 'reject', reason })}
       />
     </Screen>
