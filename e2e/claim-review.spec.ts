@@ -1,4 +1,5 @@
 import { confirmRefund, createClaim, listRefundCalls } from './support/claims';
+import { clickTwiceInOneFrame } from './support/gestures';
 import { createListing } from './support/scenarios';
 import { expect, test } from './support/test';
 
@@ -12,6 +13,32 @@ function openDetail(openApp, member, claim) {
 }
 
 const getRejectButton = page => page.getByRole('button', { name: 'Reject', exact: true });
+
+test('two taps in one frame send one refund request', async ({ api, openApp }) => {
+  const { claim } = await createClaim(api);
+  const page = await openReview(api, openApp, claim);
+  await page.getByRole('button', { name: 'Refund · $55.00' }).click();
+
+  const postedPaths = await clickTwiceInOneFrame(
+    page.getByRole('button', { name: 'Refund $55.00' }),
+  );
+
+  await expect(page.getByText('No open claims')).toBeVisible();
+  expect(postedPaths).toEqual([`/claims/${claim.id}/decide`]);
+});
+
+test('staff share the refund’s idempotency key', async ({ api, openApp }) => {
+  const { claim } = await createClaim(api);
+  const page = await openReview(api, openApp, claim);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await api.setGateway({ refundOutcome: 'decline' });
+  await confirmRefund(page);
+
+  await page.getByRole('button', { name: 'Share refund reference' }).click();
+
+  const [{ idempotencyKey }] = await listRefundCalls(api);
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(idempotencyKey);
+});
 
 test('a refused refund shows the reason and succeeds on retry', async ({ api, openApp }) => {
   const { claim } = await createClaim(api);

@@ -15,6 +15,11 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// Desktop browsers lack a share sheet, so the preview copies the text.
+Object.assign(navigator, {
+  share: ({ text = '' }: ShareData) => navigator.clipboard.writeText(text),
+});
+
 blockRequestsWhileOffline();
 const services = await createFakeDeviceServices();
 

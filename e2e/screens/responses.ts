@@ -3,7 +3,7 @@
 const LONG_TITLE =
   'Hand-embroidered vintage silk evening dress with pearl buttons and a full lining';
 const MAX_AMOUNT_MINOR = 10_000_000;
-const AMOUNT_KEYS = ['priceMinor', 'itemMinor', 'netMinor', 'amountMinor'];
+const AMOUNT_KEYS = ['priceMinor', 'proposedPriceMinor', 'itemMinor', 'netMinor', 'amountMinor'];
 
 /** Leaves the request unanswered. */
 export function holdRequest() {}
@@ -45,7 +45,7 @@ export const maximizeContent = transformResponse(body =>
     if (key === 'title') {
       return LONG_TITLE;
     }
-    return AMOUNT_KEYS.includes(key) ? MAX_AMOUNT_MINOR : value;
+    return value !== null && AMOUNT_KEYS.includes(key) ? MAX_AMOUNT_MINOR : value;
   }),
 );
 

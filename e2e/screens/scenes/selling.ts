@@ -48,7 +48,10 @@ export const SELLING_SCENES: Scenes = {
   'my-shop-managed': { ...myShop, member: 'Elena', isMain: true },
   'my-shop-management-requested': { ...myShop, member: 'Grace' },
   'my-shop-payout-failed': { ...myShop, member: 'Zainab' },
-  'my-shop-sold-out': addSteps(myShop, pressControl('radio', 'Sold out')),
+  'my-shop-sold-out': {
+    ...addSteps(myShop, pressControl('radio', 'Sold out')),
+    expectedText: 'Forest green handbag',
+  },
   'my-shop-row-sheet': rowMenu,
   'my-shop-delete-sheet': addSteps(rowMenu, pressButton('Delete')),
   'my-shop-restock-sheet': addSteps(

@@ -4,7 +4,7 @@ import { toCalendarDate } from '../../../src/domain/dates';
 import { findApplicant, findManagedShop, findQueuedClaim, findReport } from '../lookups';
 import { overrideFields, returnEmptyPage, transformResponse } from '../responses';
 import { addResponses, addSteps, type Scene, type Scenes } from '../scene';
-import { fillField, pressButton, pressControl, scrollToEnd, waitUntilEnabled } from '../steps';
+import { fillField, pressButton, pressControl, scrollToEnd } from '../steps';
 
 function createStaffScene(screen: Scene['screen'], params?): Scene {
   return { member: 'Maya', screen, params };
@@ -31,6 +31,14 @@ const undeliveredReview = addResponses(review, {
   }),
 });
 const listingSearch = createStaffScene('StaffListingSearch');
+
+function createApplicantScene(values, expectedText): Scene {
+  return addResponses(
+    applicant,
+    { '/staff/verification-requests/:id': overrideFields(values) },
+    expectedText,
+  );
+}
 
 function createRefundScene(refundStatus, expectedText, staffOptions = {}): Scene {
   const responses = { '/staff/claims/:id': overrideFields({ refundStatus, ...staffOptions }) };
@@ -87,7 +95,16 @@ export const STAFF_SCENES: Scenes = {
     }),
   }),
   'staff-verifications': applicants,
-  'staff-verification': addSteps(applicant, waitUntilEnabled('Approve')),
+  'staff-verification': applicant,
+  'staff-verification-approve-sheet': addSteps(applicant, pressButton('Approve')),
+  'staff-verification-resubmitted': createApplicantScene(
+    { previousRejectReason: 'We couldn’t read your ID.' },
+    'Rejected or revoked before',
+  ),
+  'staff-verification-decided': createApplicantScene(
+    { status: 'approved', selfieUrl: null, idPhotoUrl: null },
+    'have been deleted',
+  ),
   'staff-verification-reject-sheet': addSteps(applicant, pressButton('Reject')),
   alerts: { ...alerts, isMain: true },
   'alerts-end': addSteps(alerts, scrollToEnd),

@@ -89,7 +89,7 @@ def consume_code(context: Context, phone: str, code: str) -> SignInCode:
         stored_code.attempt_count += 1
         context.session.commit()
         has_attempts = stored_code.attempt_count < MAX_ATTEMPT_COUNT
-        advice = "Check it and try again." if has_attempts else "Ask for a new one."
+        advice = "Enter it again." if has_attempts else "Ask for a new one."
         raise InvalidFieldsError({"code": f"That code isn’t right. {advice}"})
     context.session.delete(stored_code)
     return stored_code

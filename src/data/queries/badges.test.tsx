@@ -4,7 +4,7 @@ import { EMPTY_PAGE } from '../../testing/fixtures';
 import { advanceTime, renderApp } from '../../testing/renderApp';
 
 it('discards counts that were requested before the visit to a tab', async () => {
-  let hasVisited = false;
+  let hasVisitedTab = false;
   const delayResponse = (body, delayMs) =>
     new Promise(resolve => setTimeout(resolve, delayMs, body));
   await renderApp({
@@ -12,10 +12,10 @@ it('discards counts that were requested before the visit to a tab', async () => 
     params: { screen: 'Orders' },
     routes: {
       'GET /orders': EMPTY_PAGE,
-      'GET /badges': () => delayResponse({ orders: hasVisited ? 2 : 3 }, 500),
+      'GET /badges': () => delayResponse({ orders: hasVisitedTab ? 2 : 3 }, 500),
       'POST /badges/visits': async () => {
         await delayResponse(null, 100);
-        hasVisited = true;
+        hasVisitedTab = true;
         return new Response(null, { status: 204 });
       },
     },

@@ -12,9 +12,10 @@ interface Props {
 
 /** A label and its value, as in a receipt. */
 export function DetailRow({ label, value, isTotal }: Props) {
-  const Layout = useTheme().isLargeText ? Column : Row;
+  const { isLargeText } = useTheme();
+  const Layout = isLargeText ? Column : Row;
   return (
-    <Layout accessible justify="space-between" style={styles.row}>
+    <Layout accessible justify="space-between" style={!isLargeText && styles.row}>
       <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'text' : 'textMuted'}>
         {label}
       </Text>
@@ -27,5 +28,5 @@ export function DetailRow({ label, value, isTotal }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', columnGap: spacing.md },
-  value: { flexShrink: 1, maxWidth: '100%' },
+  value: { flexShrink: 1 },
 });

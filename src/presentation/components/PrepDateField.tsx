@@ -2,6 +2,7 @@ import { getRelativeDate } from '../../domain/prepDate';
 import { Chip, ChipGroup } from './Chip';
 import { DateField } from './DateField';
 import { Column } from './Stack';
+import { Text } from './Text';
 
 const SHORTCUT_DAY_OFFSETS = { Today: 0, Tomorrow: 1 };
 
@@ -16,13 +17,7 @@ export function PrepDateField(props: Props) {
   const today = getRelativeDate(0);
   return (
     <Column gap="xs">
-      <DateField
-        label="Preparation date"
-        hint="We pause the listing once this day has passed."
-        initialDate={today}
-        minDate={today}
-        {...props}
-      />
+      <DateField label="Preparation date" initialDate={today} minDate={today} {...props} />
       <ChipGroup>
         {Object.entries(SHORTCUT_DAY_OFFSETS).map(([label, dayOffset]) => (
           <Chip
@@ -33,6 +28,9 @@ export function PrepDateField(props: Props) {
           />
         ))}
       </ChipGroup>
+      <Text variant="small" color="textMuted">
+        We pause the listing once this day has passed.
+      </Text>
     </Column>
   );
 }

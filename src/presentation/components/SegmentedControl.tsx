@@ -20,10 +20,10 @@ export function SegmentedControl<Value extends string>({
   role = 'tab',
 }: Props<Value>) {
   const styles = useStyles();
-  const idleColor = value === null ? 'text' : 'textMuted';
+  const unselectedColor = value === null ? 'text' : 'textMuted';
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.track}>
-      {(Object.keys(options) as Value[]).map(option => {
+      {(Object.keys(options) as Value[]).map((option, index) => {
         const isSelected = option === value;
         return (
           <Touchable
@@ -37,11 +37,15 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.segment,
-                value === null && styles.unchosen,
+                value === null && index > 0 && styles.divided,
                 isSelected && styles.selected,
               ]}
             >
-              <Text variant="barLabel" color={isSelected ? 'onPrimary' : idleColor} align="center">
+              <Text
+                variant="barLabel"
+                color={isSelected ? 'onPrimary' : unselectedColor}
+                align="center"
+              >
                 {options[option]}
               </Text>
             </View>
@@ -73,7 +77,14 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
     padding: spacing.xs,
     borderRadius: radii.input - 3,
   },
-  // Without a selection, the bare track would look disabled.
-  unchosen: { backgroundColor: colors.card },
+  // Without a selection, an undivided track would look disabled.
+  divided: {
+    marginVertical: spacing.xs,
+    marginLeft: -spacing.xs / 2,
+    paddingVertical: 0,
+    borderRadius: 0,
+    borderLeftWidth: 1,
+    borderColor: colors.controlBorder,
+  },
   selected: { backgroundColor: colors.primary },
 }));

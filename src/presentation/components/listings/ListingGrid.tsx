@@ -38,12 +38,12 @@ export function TileSkeleton() {
   );
 }
 
-/** `isInset` is for a parent that already has the screen's gutter. */
-export function GridSkeleton({ isInset }: { isInset?: boolean }) {
+/** `hasParentGutter` is for a parent that already has the screen's gutter. */
+export function GridSkeleton({ hasParentGutter }: { hasParentGutter?: boolean }) {
   const columnCount = useColumnCount();
   return (
     <Skeleton>
-      <Row isWrapping style={isInset && styles.insetGrid}>
+      <Row isWrapping style={hasParentGutter && styles.outdentedGrid}>
         {Array.from({ length: columnCount * 3 }, (_, index) => (
           <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <TileSkeleton />
@@ -84,7 +84,7 @@ export function ListingGrid({ list, emptyState, header, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter - CELL_PADDING },
-  insetGrid: { marginHorizontal: -CELL_PADDING },
+  outdentedGrid: { marginHorizontal: -CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
   photoSkeleton: { aspectRatio: sizes.cardPhotoAspectRatio },

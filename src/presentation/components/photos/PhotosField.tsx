@@ -17,6 +17,9 @@ import { FormPhotoView } from './FormPhotoView';
 import { UploadCard } from './UploadCard';
 import { usePhotoPicker } from './usePhotoPicker';
 
+// Keeps pixel rounding from wrapping a full row of tiles.
+const ROUNDING_TOLERANCE = 0.1;
+
 interface Props extends Omit<FieldProps, 'counter'> {
   photos: FormPhoto[];
   onChange(photos: FormPhoto[]): void;
@@ -50,8 +53,7 @@ export function PhotosField({
 
   const columnCount = useTheme().isLargeText ? 3 : 4;
   const rowWidth = useSafeAreaFrame().width - 2 * spacing.gutter;
-  // The slack keeps rounding from wrapping a full row.
-  const width = (rowWidth - (columnCount - 1) * spacing.sm) / columnCount - 0.1;
+  const width = (rowWidth - (columnCount - 1) * spacing.sm) / columnCount - ROUNDING_TOLERANCE;
   const tileSize = { width, height: width / sizes.cardPhotoAspectRatio };
 
   function listActions(): SheetAction[] {

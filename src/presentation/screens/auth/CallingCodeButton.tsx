@@ -72,6 +72,7 @@ function RegionSearch(props: Props) {
       <TextField
         label="Country or code"
         leading={<Icon name="search" size={18} color="textMuted" />}
+        placeholder="Search"
         autoCorrect={false}
         value={searchText}
         onChangeText={setSearchText}

@@ -83,7 +83,7 @@ export function DecisionFooter({ review }: { review: ClaimReview }) {
         {...getSheetProps('refund')}
         icon="undo-2"
         title={`Refund ${total}?`}
-        message={`The buyer gets the full total for “${order.title}”, and the seller isn’t paid. This can’t be undone.`}
+        message={`This can’t be undone. The buyer gets the full total for “${order.title}”, and the seller isn’t paid.`}
         confirmLabel={`Refund ${total}`}
         onConfirm={() => submitDecision({ decision: 'refund' })}
       >

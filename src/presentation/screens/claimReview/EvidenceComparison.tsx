@@ -14,6 +14,7 @@ import { Column, Row } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 
 interface SideProps {
@@ -55,6 +56,7 @@ function EvidenceSide({ title, photoUrls, text, emptyText, details }: SideProps)
 export function EvidenceComparison({ review }: { review: ClaimReview }) {
   const { order, listing } = review;
   const formatMoney = useFormatMoney();
+  const isNarrowScreen = useIsNarrowScreen();
   const Layout = useTheme().isLargeText ? Column : Row;
   return (
     <Card>
@@ -67,7 +69,7 @@ export function EvidenceComparison({ review }: { review: ClaimReview }) {
       <Divider />
       <Layout gap="md" align="stretch">
         <EvidenceSide
-          title="As listed when sold"
+          title={isNarrowScreen ? 'As listed' : 'As listed when sold'}
           photoUrls={listing.photoUrls}
           details={formatConditionAndSize(listing)}
           text={listing.description}

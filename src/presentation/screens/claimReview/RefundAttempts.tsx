@@ -1,10 +1,14 @@
+import { Share } from 'react-native';
+
 import type { ClaimReview } from '../../../domain/claims';
 import { formatDayAndTime } from '../../../domain/dates';
+import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { useShowToast } from '../../components/Toast';
 
 type RefundAttempt = ClaimReview['refundAttempts'][number];
 
@@ -16,10 +20,17 @@ const ATTEMPT_PILLS: Record<RefundAttempt['status'], StatusPillProps> = {
 };
 
 export function RefundAttempts({ review }: { review: ClaimReview }) {
+  const showToast = useShowToast();
   // A success settles every unanswered attempt, so several can be confirmed by one refund.
   const confirmedCount = review.refundAttempts.filter(
     ({ status }) => status === 'succeeded',
   ).length;
+
+  // The claim's id is the idempotency key, by which the payment provider finds the refund.
+  function shareReference() {
+    Share.share({ message: review.id }).catch(() => showToast('We couldn’t open sharing.'));
+  }
+
   return (
     <Card title="Refund attempts">
       <Column role="list" gap="md">
@@ -47,14 +58,13 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
       {review.status === 'open' && (
         <>
           <Divider />
-          <Column>
-            <Text variant="small" color="textMuted">
-              Payment provider’s reference. Hold it to copy.
-            </Text>
-            <Text selectable variant="small">
-              {review.id}
-            </Text>
-          </Column>
+          <Button
+            label="Share refund reference"
+            icon="share"
+            variant="text"
+            size="compact"
+            onPress={shareReference}
+          />
         </>
       )}
     </Card>

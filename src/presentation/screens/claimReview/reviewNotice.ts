@@ -45,7 +45,7 @@ function describeRefund({ refundStatus, refundAttempts }: ClaimReview): NoticePr
         icon: 'clock-alert',
         title: 'Refund unconfirmed for over a day',
         message:
-          'Ask the payment provider about the reference under Refund attempts. Retrying is still safe.',
+          'Ask the payment provider, and share the refund reference below. Retrying is still safe.',
       };
     case 'refused':
       return {

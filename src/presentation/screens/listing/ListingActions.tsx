@@ -10,6 +10,7 @@ import { ScreenFooter } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
+import { ListingActionsSkeleton } from './ListingSkeleton';
 
 const BUY_LABELS = { active: 'Buy', sold_out: 'Sold', paused: 'Unavailable' };
 
@@ -42,6 +43,9 @@ export function ListingActions({ listing, hasLoadFailed }: Props) {
   }
   if (listing.state === 'removed' || listing.state === 'draft') {
     return null;
+  }
+  if (!isLoaded && isOnline && !hasLoadFailed) {
+    return <ListingActionsSkeleton />;
   }
   return (
     <ScreenFooter>

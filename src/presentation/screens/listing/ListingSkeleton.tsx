@@ -34,6 +34,18 @@ export function ListingDetailsSkeleton() {
   );
 }
 
+export function ListingActionsSkeleton() {
+  const styles = useStyles();
+  return (
+    <ScreenFooter>
+      <Row gap="sm" isWrapping>
+        <SkeletonBlock radius={radii.pill} style={styles.button} />
+        <SkeletonBlock radius={radii.pill} style={styles.button} />
+      </Row>
+    </ScreenFooter>
+  );
+}
+
 /** The whole screen, for a listing without a cached card. */
 export function ListingSkeleton() {
   const styles = useStyles();
@@ -62,12 +74,7 @@ export function ListingSkeleton() {
           onPress={navigation.goBack}
         />
       </View>
-      <ScreenFooter>
-        <Row gap="sm" isWrapping>
-          <SkeletonBlock radius={radii.pill} style={styles.button} />
-          <SkeletonBlock radius={radii.pill} style={styles.button} />
-        </Row>
-      </ScreenFooter>
+      <ListingActionsSkeleton />
     </View>
   );
 }

@@ -174,7 +174,7 @@ export function RequestCard({ shop }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { marginTop: spacing.xs },
+  status: { marginTop: 6 },
   placeholder: { paddingTop: 0, gap: 0 },
   request: { gap: spacing.md },
   button: { flexGrow: 1, minWidth: '45%' },

@@ -87,6 +87,11 @@ function PayoutAccountForm({ lastFour }: { lastFour: string | null }) {
           <ListRow icon="landmark" label="Saved account" value={`•••• ${lastFour}`} />
         </RowGroup>
       )}
+      {lastFour && (
+        <Text variant="heading" role="heading">
+          Use a different account
+        </Text>
+      )}
       <FormTextField
         control={form.control}
         name="holderName"
@@ -131,6 +136,7 @@ function PayoutAccountSkeleton() {
     <Skeleton gap={spacing.lg}>
       <ParagraphPlaceholder lineCount={2} />
       <RowGroupPlaceholder leading="icon" detailCount={0} isOutlined />
+      <SkeletonLine variant="heading" width="55%" />
       <FieldPlaceholder />
       <FieldPlaceholder />
       <FieldPlaceholder />

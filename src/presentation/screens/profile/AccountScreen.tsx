@@ -43,7 +43,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const queries = [meQuery, shopQuery, savedCountQuery, addressesQuery];
-  const refetchAll = () => Promise.all(queries.map(query => query.refetch()));
+  const refetchQueries = () => Promise.all(queries.map(query => query.refetch()));
   const failedQuery = queries.find(
     query => query.data === undefined && (query.isError || query.isPaused),
   );
@@ -53,7 +53,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   useRefetchOnFocus(savedCountQuery);
 
   return (
-    <Screen background="grouped" onRefresh={refetchAll}>
+    <Screen background="grouped" onRefresh={refetchQueries}>
       <AccountHeader />
       <TileLayout gap="md" align="stretch">
         <ShortcutTile
@@ -74,7 +74,10 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
         />
       </TileLayout>
       {failedQuery && (
-        <SectionPlaceholder query={{ ...failedQuery, refetch: refetchAll }} subject="your totals" />
+        <SectionPlaceholder
+          query={{ ...failedQuery, refetch: refetchQueries }}
+          subject="your totals"
+        />
       )}
       {role === 'staff' && <StaffAreaRow />}
       <RowGroup>

@@ -37,6 +37,8 @@ function PriceField({ form: { control }, isManaging }: Omit<Props, 'minQuantity'
       hint={isManaging ? 'The seller confirms it first.' : undefined}
       placeholder="0.00"
       inputMode="decimal"
+      // Ungrouping the digits on focus would otherwise shift the caret.
+      selectTextOnFocus
       autoComplete="off"
       leading={
         <Text variant="input" color="textMuted">

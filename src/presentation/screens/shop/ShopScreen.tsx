@@ -23,7 +23,7 @@ function ShopSkeleton() {
         </Row>
         <SkeletonBlock height={useTheme().isLargeText ? 190 : 62} radius={radii.card} />
       </Skeleton>
-      <GridSkeleton isInset />
+      <GridSkeleton hasParentGutter />
     </>
   );
 }

@@ -40,7 +40,7 @@ function ReportNotice({ report }: { report: Report }) {
   return report.hasConflictOfInterest ? (
     <Notice
       tone="warning"
-      icon="user-round-x"
+      icon="users"
       title="A colleague has to decide this"
       message="You’re involved in this listing or conversation."
     />
@@ -52,7 +52,7 @@ function ConversationCard({ reportId }: { reportId: string }) {
     <Card title="Their conversation" style={styles.conversation}>
       <Transcript query={useReportTranscriptQuery(reportId)} />
       <Text variant="small" color="textMuted" align="center">
-        Reading a conversation is recorded.
+        We log who reads this conversation.
       </Text>
     </Card>
   );
