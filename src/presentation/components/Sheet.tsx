@@ -59,12 +59,12 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const topInset = insets.top + spacing.sm;
+  const paddingBottom = footerHeight > 0 ? spacing.xs : Math.max(insets.bottom, spacing.lg);
   // The library's own sizing counts only the scroll view, and its footer covers the content.
-  const fullHeight = HANDLE_HEIGHT + contentHeight + footerHeight;
+  const fullHeight = HANDLE_HEIGHT + contentHeight + paddingBottom + footerHeight;
   const maxHeight = useSafeAreaFrame().height - topInset;
   const isScrollable = fullHeight > maxHeight;
   const snapPoints = useMemo(() => [Math.min(fullHeight, maxHeight)], [fullHeight, maxHeight]);
-  const bottomInset = Math.max(insets.bottom, spacing.lg);
   const { invalidFields, scrollToFirstError } = useErrorScroll(scrollRef, contentRef);
   const { scrollEdge, onScroll } = useScrollEdge();
   useRegisterSheet(isOpen);
@@ -140,12 +140,13 @@ function MountedSheet({ isOpen, onClose, title, isTitleHidden, isLocked, childre
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           onLayout={revealFocusedField}
+          contentContainerStyle={{ paddingBottom }}
         >
           <View
             ref={contentRef}
             collapsable={false}
             onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-            style={[styles.content, { paddingBottom: footerHeight > 0 ? spacing.xs : bottomInset }]}
+            style={styles.content}
           >
             {!isTitleHidden && (
               <Text variant="title" role="heading">

@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
 
 import type { ClaimReview } from '../../../domain/claims';
 import { formatDayAndTime } from '../../../domain/dates';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { StatusPill, type StatusPillProps } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
+import { spacing } from '../../theme';
 
 type RefundAttempt = ClaimReview['refundAttempts'][number];
 
@@ -57,16 +58,24 @@ export function RefundAttempts({ review }: { review: ClaimReview }) {
       )}
       {review.status === 'open' && (
         <>
-          <Divider />
+          <View style={styles.divider}>
+            <Divider />
+          </View>
           <Button
             label="Share refund reference"
             icon="share"
             variant="text"
             size="compact"
             onPress={shareReference}
+            style={styles.shareButton}
           />
         </>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { marginTop: spacing.xs },
+  shareButton: { marginBottom: -spacing.sm },
+});

@@ -39,11 +39,6 @@ export function ListingSummary({ listing }: { listing: Listing | ListingCard }) 
           <StatusPill tone="success" icon="shield-check" label="Buyer protection" />
         </Touchable>
       </Row>
-      {listing.state === 'sold_out' && (
-        <Row>
-          <StatusPill tone="neutral" label="Sold out" />
-        </Row>
-      )}
       <Text variant="title" role="heading">
         {listing.title}
       </Text>

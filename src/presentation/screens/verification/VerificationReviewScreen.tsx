@@ -122,7 +122,7 @@ function RequestReview({ request, onAdvance, onRefresh }: Props) {
       </Row>
     </>
   );
-  const skipButton = request.nextRequestId && (
+  const skipButton = canDecide && request.nextRequestId && (
     <Touchable
       aria-label="Skip to the next request"
       onPress={openNextRequest}
