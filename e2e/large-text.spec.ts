@@ -1,4 +1,5 @@
 import { checkSheetPosition, NARROW_VIEWPORT, waitUntilIdle } from './support/audits';
+import { createListing } from './support/scenarios';
 import { expect, test } from './support/test';
 
 const LARGE_TEXT = { viewport: NARROW_VIEWPORT, fontScale: 2 };
@@ -38,4 +39,14 @@ test('submitting a sheet scrolls to its first error', async ({ api, openApp }) =
   await page.getByRole('button', { name: 'Show results' }).click();
 
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('every state chip of My shop fits the width of the phone', async ({ api, openApp }) => {
+  const seller = await api.createAccount();
+  await createListing(api, seller);
+  const page = await openApp(seller, { ...LARGE_TEXT, screen: 'MyShop' });
+
+  const { x, width } = await page.getByRole('radio', { name: 'Drafts' }).boundingBox();
+
+  expect(x + width).toBeLessThanOrEqual(NARROW_VIEWPORT.width);
 });

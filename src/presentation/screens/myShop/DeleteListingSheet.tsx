@@ -59,7 +59,7 @@ export function DeleteListingSheet({ item, isOpen, onClose, onPause }: Props) {
       icon="trash-2"
       tone="danger"
       title="Delete this listing?"
-      message={`“${item.title}” is removed for good. Past orders keep their details.`}
+      message={`“${item.title}” will be removed for good. Past orders keep their details.`}
       confirmLabel="Delete listing"
       isBusy={deletion.isPending}
       error={deletion.error}

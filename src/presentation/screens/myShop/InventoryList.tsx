@@ -14,15 +14,16 @@ import { getNewListingDraftKey, type ListingDraft } from '../../../domain/listin
 import { useDraftValue } from '../../../store/drafts';
 import type { Schemas } from '../../../types/api';
 import { Button } from '../../components/Button';
-import { Chip, ChipScroller } from '../../components/Chip';
+import { Chip, ChipGroup, ChipScroller } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { ScreenFooter } from '../../components/Screen';
 import { RowGroupSkeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { InventoryRow, LocalDraftRow } from './InventoryRow';
 import { useInventoryMenu } from './useInventoryMenu';
 
@@ -77,6 +78,9 @@ export function InventoryList({
   const localDraft = useDraftValue<ListingDraft>(getNewListingDraftKey(managedShopId));
   const shownDraft = state === 'draft' ? localDraft : undefined;
   const counts = countByState(listingCounts, localDraft !== undefined);
+  const isNarrowScreen = useIsNarrowScreen();
+  // In a single line, the selected chip could be almost off screen.
+  const ChipLayout = useTheme().isLargeText || isNarrowScreen ? ChipGroup : ChipScroller;
   const states = (Object.keys(INVENTORY_STATE_LABELS) as InventoryState[]).filter(
     option => option !== 'removed' || counts.removed > 0,
   );
@@ -93,7 +97,7 @@ export function InventoryList({
   const header = (
     <Column gap="md" style={styles.header}>
       {children}
-      <ChipScroller>
+      <ChipLayout>
         {states.map(option => (
           <Chip
             key={option}
@@ -102,7 +106,7 @@ export function InventoryList({
             onPress={() => setState(option)}
           />
         ))}
-      </ChipScroller>
+      </ChipLayout>
       {shownDraft && <LocalDraftRow draft={shownDraft} onPress={openListingForm} />}
     </Column>
   );
