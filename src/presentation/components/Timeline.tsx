@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../theme';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { createStylesHook, radii, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -16,6 +17,8 @@ export interface TimelineStep {
 
 export function Timeline({ steps }: { steps: TimelineStep[] }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isTimeBelowLabel = useTheme().isLargeText || isNarrowScreen;
   return (
     <View role="list">
       {steps.map(({ label, time, status }, index) => {
@@ -45,7 +48,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
               <Text
                 variant={status === 'upcoming' ? 'body' : 'bodyStrong'}
                 color={status === 'upcoming' ? 'textMuted' : 'text'}
-                style={styles.label}
+                style={isTimeBelowLabel ? styles.fullWidthLabel : styles.label}
               >
                 {label}
               </Text>
@@ -62,7 +65,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, isDark, isLargeText, typography }) => ({
+const useStyles = createStylesHook(({ colors, isDark, typography }) => ({
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -82,6 +85,7 @@ const useStyles = createStylesHook(({ colors, isDark, isLargeText, typography })
   dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { columnGap: spacing.sm },
-  label: isLargeText ? { width: '100%' } : { flex: 1 },
+  label: { flex: 1 },
+  fullWidthLabel: { width: '100%' },
   spaced: { paddingBottom: 14 },
 }));
