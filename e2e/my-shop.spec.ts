@@ -1,3 +1,4 @@
+import { NARROW_VIEWPORT, waitUntilIdle } from './support/audits';
 import { pickDate } from './support/pickers';
 import { createListing, createOrder } from './support/scenarios';
 import { chooseRowAction, createSeller, pressButton } from './support/selling';
@@ -116,4 +117,18 @@ test('an account that the bank refuses gets its reason beside the field', async 
   await expect(page.getByRole('alert')).toHaveText(
     'The bank didn’t recognise this account number.',
   );
+});
+
+test('the selected state chip scrolls into view on a narrow phone', async ({ api, openApp }) => {
+  const seller = await api.createAccount();
+  await createListing(api, seller);
+  const page = await openApp(seller, { screen: 'MyShop', viewport: NARROW_VIEWPORT });
+  const draftsChip = page.getByRole('radio', { name: 'Drafts' });
+  await draftsChip.waitFor();
+  await waitUntilIdle(page);
+
+  // A real click would scroll the chip into view by itself.
+  await draftsChip.dispatchEvent('click');
+
+  await expect(draftsChip).toBeInViewport({ ratio: 1 });
 });

@@ -1,10 +1,14 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren, useEffect, useRef } from 'react';
 import { type Role, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStylesHook, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Leaves the chip before the selected one in view.
+const PREVIOUS_CHIP_CLEARANCE = 120;
 
 interface Props {
   label: string;
@@ -46,18 +50,40 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls past the screen's gutters. */
-export function ChipScroller({ children }: PropsWithChildren) {
+/** One line of chips that scrolls past the screen's gutters, and to the chip at `selectedIndex`. */
+export function ChipScroller({
+  selectedIndex = 0,
+  children,
+}: PropsWithChildren<{ selectedIndex?: number }>) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef<number[]>([]);
+
+  useEffect(() => {
+    const chipOffset = chipOffsetsRef.current[selectedIndex] ?? 0;
+    const x = Math.max(chipOffset - PREVIOUS_CHIP_CLEARANCE, 0);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedIndex, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      {Children.map(children, (chip, index) => (
+        <View
+          onLayout={event => {
+            chipOffsetsRef.current[index] = event.nativeEvent.layout.x;
+          }}
+        >
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   );
 }

@@ -20,7 +20,6 @@ import { PagedList } from '../../components/PagedList';
 import { ScreenFooter } from '../../components/Screen';
 import { RowGroupSkeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 import { spacing, useTheme } from '../../theme';
@@ -78,9 +77,7 @@ export function InventoryList({
   const localDraft = useDraftValue<ListingDraft>(getNewListingDraftKey(managedShopId));
   const shownDraft = state === 'draft' ? localDraft : undefined;
   const counts = countByState(listingCounts, localDraft !== undefined);
-  const isNarrowScreen = useIsNarrowScreen();
-  // In a single line, the selected chip could be almost off screen.
-  const ChipLayout = useTheme().isLargeText || isNarrowScreen ? ChipGroup : ChipScroller;
+  const { isLargeText } = useTheme();
   const states = (Object.keys(INVENTORY_STATE_LABELS) as InventoryState[]).filter(
     option => option !== 'removed' || counts.removed > 0,
   );
@@ -94,19 +91,22 @@ export function InventoryList({
     return query.refetch({ cancelRefetch: false });
   }
 
+  const chips = states.map(option => (
+    <Chip
+      key={option}
+      label={`${INVENTORY_STATE_LABELS[option]} ${counts[option].toLocaleString()}`}
+      isSelected={option === state}
+      onPress={() => setState(option)}
+    />
+  ));
   const header = (
     <Column gap="md" style={styles.header}>
       {children}
-      <ChipLayout>
-        {states.map(option => (
-          <Chip
-            key={option}
-            label={`${INVENTORY_STATE_LABELS[option]} ${counts[option].toLocaleString()}`}
-            isSelected={option === state}
-            onPress={() => setState(option)}
-          />
-        ))}
-      </ChipLayout>
+      {isLargeText ? (
+        <ChipGroup>{chips}</ChipGroup>
+      ) : (
+        <ChipScroller selectedIndex={states.indexOf(state)}>{chips}</ChipScroller>
+      )}
       {shownDraft && <LocalDraftRow draft={shownDraft} onPress={openListingForm} />}
     </Column>
   );
